@@ -1,0 +1,12 @@
+type Cleanup = () => Promise<void> | void;
+
+const cleanups: Cleanup[] = [];
+
+/** Registers `cleanup` to run after the current test. Cleanups run in reverse registration order. */
+export function registerCleanup(cleanup: Cleanup): void {
+  cleanups.push(cleanup);
+}
+
+export async function runCleanups(): Promise<void> {
+  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+}

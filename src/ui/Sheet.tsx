@@ -1,0 +1,121 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUiLabels } from './labels';
+import { SheetPanel } from './SheetPanel';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { MIN_TOUCH_SIZE, spacing } from './tokens';
+
+export type SheetProps = {
+  /** Keep the sheet mounted and toggle this, so that the dismissal can finish. */
+  visible: boolean;
+  /** Asks the owner to set `visible` to false. */
+  onClose: () => void;
+  /** Called once the sheet has left the screen. See useSheetAction. */
+  onClosed?: () => void;
+  title: string;
+  message?: string;
+  /** False disables the backdrop, the drag and Android's back button. */
+  dismissible?: boolean;
+  /** False when `children` is its own list; the content then has no padding. */
+  scroll?: boolean;
+  /** Pinned below the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+export function Sheet(props: SheetProps) {
+  const { visible, onClose, onClosed, dismissible = true, scroll = true } = props;
+  const { colors } = useTheme();
+  const labels = useUiLabels();
+  const insets = useSafeAreaInsets();
+
+  // Owners clear their state on close; the last visible content stays during the exit animation.
+  const [lastVisibleProps, setLastVisibleProps] = useState(props);
+  if (visible && lastVisibleProps !== props) setLastVisibleProps(props);
+  const { title, message, footer, children } = lastVisibleProps;
+
+  function requestDismissal(): void {
+    if (dismissible) onClose();
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <Text heading variant="title" numberOfLines={3}>
+        {title}
+      </Text>
+    </View>
+  );
+  const description = message ? (
+    <Text color="secondaryText" style={[styles.message, !scroll && styles.gutter]}>
+      {message}
+    </Text>
+  ) : null;
+
+  return (
+    <Modal
+      aria-label={title}
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={requestDismissal}
+    >
+      <UnmountListener onUnmount={onClosed} />
+      <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.backdrop }]}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.root}>
+          <Pressable
+            role="button"
+            aria-label={labels.close}
+            disabled={!dismissible}
+            onPress={requestDismissal}
+            style={[styles.backdrop, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
+          />
+          <SheetPanel visible={visible} onDismiss={requestDismissal} header={header}>
+            {scroll ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {description}
+                {children}
+              </ScrollView>
+            ) : (
+              <>
+                {description}
+                {children}
+              </>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </SheetPanel>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/**
+ * Modal unmounts its children when it has left the screen: on iOS at the native `onDismiss` event,
+ * and on Android, which has no such event, as soon as it is hidden.
+ */
+function UnmountListener({ onUnmount }: { onUnmount?: () => void }) {
+  const notifyUnmount = useEffectEvent(() => onUnmount?.());
+  useEffect(() => () => notifyUnmount(), []);
+  return null;
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  backdrop: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  message: { paddingBottom: spacing.xs },
+  gutter: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+});

@@ -8,5 +8,11 @@ export function registerCleanup(cleanup: Cleanup): void {
 }
 
 export async function runCleanups(): Promise<void> {
-  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+  const cleanup = cleanups.pop();
+  if (!cleanup) return;
+  try {
+    await cleanup();
+  } finally {
+    await runCleanups();
+  }
 }

@@ -1,0 +1,6 @@
+// SKELETON: the owner replaces this file.
+import type { CompletionRequest } from '../../../src/ports/LanguageModel';
+
+export function readImageText(_request: CompletionRequest): string | null {
+  return null;
+}

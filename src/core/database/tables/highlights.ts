@@ -1,0 +1,1 @@
+export type HighlightTables = Record<never, never>;

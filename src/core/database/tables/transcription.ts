@@ -1,0 +1,1 @@
+export type TranscriptionTables = Record<never, never>;

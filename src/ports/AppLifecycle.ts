@@ -1,0 +1,10 @@
+import type { Unsubscribe } from './Unsubscribe';
+
+/** iOS reports `inactive` in the app switcher and under system prompts. */
+export type LifecycleState = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  getState(): LifecycleState;
+  subscribe(listener: (state: LifecycleState) => void): Unsubscribe;
+  subscribeToMemoryWarnings(listener: () => void): Unsubscribe;
+}

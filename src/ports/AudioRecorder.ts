@@ -1,0 +1,28 @@
+export type MicrophonePermission = 'granted' | 'denied' | 'undetermined';
+
+export interface RecorderStatus {
+  /** `paused` includes an interruption by the system; `stopped` includes a stop from the notification. */
+  state: 'recording' | 'paused' | 'stopped';
+  durationMs: number;
+  /** The input level in dBFS, from -160 to 0. */
+  levelDb: number;
+}
+
+/** A prepared recorder. It captures nothing before `record()`. */
+export interface RecorderSession {
+  /** The `FileStore` path that receives the audio. The file is decodable if the process is killed. */
+  path: string;
+  /** Starts or resumes capturing. */
+  record(): Promise<void>;
+  pause(): Promise<void>;
+  /** Finalizes the file and releases the microphone. */
+  stop(): Promise<void>;
+  getStatus(): RecorderStatus;
+}
+
+export interface AudioRecorder {
+  getPermission(): Promise<MicrophonePermission>;
+  requestPermission(): Promise<MicrophonePermission>;
+  /** One session exists at a time. */
+  prepareSession(options: { continuesInBackground: boolean }): Promise<RecorderSession>;
+}

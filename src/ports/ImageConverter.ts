@@ -1,0 +1,4 @@
+export interface ImageConverter {
+  /** Writes an upright JPEG whose longer side is at most `maxSidePixels`. Rejects if the image is undecodable. */
+  convertToJpeg(sourcePath: string, destinationPath: string, maxSidePixels: number): Promise<void>;
+}

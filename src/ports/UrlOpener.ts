@@ -1,0 +1,4 @@
+export interface UrlOpener {
+  openUrl(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+}

@@ -1,8 +1,7 @@
 // SKELETON: the owner replaces this file.
 import type { CoreContext } from '../runtime/CoreContext';
-
-export type HighlightService = ReturnType<typeof createHighlightService>;
+import type { HighlightService } from './HighlightService';
 
 export function createHighlightService(_context: CoreContext, _dependencies: object) {
-  return { async start() {} };
+  return {} as HighlightService;
 }

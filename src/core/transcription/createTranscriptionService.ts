@@ -1,8 +1,7 @@
 // SKELETON: the owner replaces this file.
 import type { CoreContext } from '../runtime/CoreContext';
-
-export type TranscriptionService = ReturnType<typeof createTranscriptionService>;
+import type { TranscriptionService } from './TranscriptionService';
 
 export function createTranscriptionService(_context: CoreContext, _dependencies: object) {
-  return { async start() {} };
+  return { async start() {} } as TranscriptionService;
 }

@@ -36,7 +36,7 @@ export function GroupedRow({
   ...pressableProps
 }: GroupedRowProps) {
   const { colors } = useTheme();
-  const rowActions = use(RowActionsContext);
+  const { isSwiping, ...rowActions } = use(RowActionsContext);
   const contentStyle = [styles.content, accessory ? styles.contentBeforeAccessory : null, style];
 
   return (
@@ -44,7 +44,13 @@ export function GroupedRow({
       {!isFirst && <View style={[styles.separator, { backgroundColor: colors.border }]} />}
       <View style={styles.row}>
         {pressableProps.onPress ? (
-          <Pressable feedback="highlight" {...rowActions} {...pressableProps} style={contentStyle}>
+          <Pressable
+            feedback="highlight"
+            {...rowActions}
+            {...pressableProps}
+            onPress={isSwiping ? undefined : pressableProps.onPress}
+            style={contentStyle}
+          >
             {children}
           </Pressable>
         ) : (

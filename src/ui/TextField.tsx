@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderRadius: radii.button,
   },
   multiline: { minHeight: 120 },

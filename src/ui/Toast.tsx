@@ -15,10 +15,11 @@ import type { ToastOptions } from './useToast';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
+const HEADER_HEIGHT = 56;
 
 type ToastProps = { toast: ToastOptions; onHide: () => void };
 
-/** Appears at the top, where neither the keyboard nor a footer can cover it. Dark in both schemes. */
+/** Appears under the header, clear of the back button, the footer and the keyboard. Dark in both schemes. */
 export function Toast({ toast, onHide }: ToastProps) {
   const { message, tone, action } = toast;
   const insets = useSafeAreaInsets();
@@ -34,7 +35,7 @@ export function Toast({ toast, onHide }: ToastProps) {
     <ColorSchemeContext value="dark">
       <Animated.View
         entering={FadeInUp.duration(180)}
-        style={[styles.container, { top: insets.top + spacing.sm }]}
+        style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}
       >
         <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.toast, !action && styles.inert]}>
           {tone === 'success' && <Icon icon={CircleCheck} color="accent" />}
@@ -80,6 +81,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
     backgroundColor: colorsByScheme.dark.fill,
+    borderWidth: 1,
+    borderColor: `${colorsByScheme.dark.secondaryText}40`,
     boxShadow: shadows.floating,
   },
   inert: { pointerEvents: 'none' },

@@ -91,8 +91,8 @@ export const typography = {
   title: { fontSize: 22, lineHeight: 28, letterSpacing: -0.4, weight: 'bold' },
   headline: { fontSize: 17, lineHeight: 22, letterSpacing: -0.2, weight: 'semibold' },
   reading: { fontSize: 17, lineHeight: 27, letterSpacing: -0.1, weight: 'regular' },
-  body: { fontSize: 16, lineHeight: 22, letterSpacing: -0.1, weight: 'regular' },
-  secondary: { fontSize: 14, lineHeight: 20, letterSpacing: -0.05, weight: 'regular' },
+  body: { fontSize: 16, lineHeight: 22, letterSpacing: -0.18, weight: 'regular' },
+  secondary: { fontSize: 14, lineHeight: 20, letterSpacing: -0.09, weight: 'regular' },
   caption: { fontSize: 12, lineHeight: 16, letterSpacing: 0, weight: 'medium' },
 } as const satisfies Record<string, TypeStyle>;
 

@@ -1,0 +1,2 @@
+export type SearchScope =
+  { kind: 'all' } | { kind: 'category'; categoryId: string } | { kind: 'source'; sourceId: string };

@@ -1,0 +1,5 @@
+/** Offsets in UTF-16 code units. `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}

@@ -1,8 +1,111 @@
-// SKELETON: the owner replaces this file.
+import { atom, type Atom } from 'jotai/vanilla';
+
 import type { CoreContext } from '../runtime/CoreContext';
+import { fail, succeed, type Outcome } from '../runtime/outcome';
+import { hasStorageFor } from '../runtime/storageReserve';
+import { createDownloadQueue } from './downloadQueue';
+import { createModelAssetStore, type ModelAsset } from './modelAssetStore';
+import { listModelSets, selectModels, type ModelId, type ModelSetId } from './modelCatalog';
+import { getManifestEntry, getModelPath, parseManifest } from './modelManifest';
+import { describeModelSet, listUsableSets, sumRemainingBytes } from './modelSetState';
 
 export type ModelService = ReturnType<typeof createModelService>;
 
-export function createModelService(_context: CoreContext) {
-  return { async start() {} };
+export function createModelService(context: CoreContext) {
+  const { adapters, store } = context;
+  const manifest = parseManifest(adapters.modelSource.getManifest());
+  const selection = selectModels(adapters.deviceInfo.totalMemoryBytes);
+  const sets = listModelSets(selection);
+  const entries = sets.flatMap(({ modelIds }) => modelIds.map((id) => getManifestEntry(manifest, id)));
+  const assetStore = createModelAssetStore(context, entries);
+  const queue = createDownloadQueue(context, assetStore);
+  let lastCommand: Promise<unknown> = Promise.resolve();
+
+  const setsAtom = atom((get) =>
+    sets.map((set) => describeModelSet(set, get(assetStore.assetsAtom), get(queue.stateAtom))),
+  );
+  // The string keeps `readySetsAtom` from changing with every progress update.
+  const readyKeyAtom = atom((get) =>
+    listUsableSets(get(setsAtom))
+      .map(({ id }) => id)
+      .join(),
+  );
+  const readySetsAtom: Atom<ModelSetId[]> = atom((get) =>
+    sets.map(({ id }) => id).filter((id) => get(readyKeyAtom).split(',').includes(id)),
+  );
+
+  /** Runs commands in call order, so that a download cannot start while its file is being deleted. */
+  function runInOrder<Result>(command: () => Promise<Result>): Promise<Result> {
+    const result = lastCommand.then(command, command);
+    lastCommand = result;
+    return result;
+  }
+
+  function listModelIds(setIds: readonly (ModelSetId | null)[]): ModelId[] {
+    return sets.filter(({ id }) => setIds.includes(id)).flatMap(({ modelIds }) => modelIds);
+  }
+
+  /** Includes the assets of prerequisite sets. */
+  function listMissingAssets(setIds: readonly ModelSetId[]): ModelAsset[] {
+    const prerequisiteIds = sets.filter(({ id }) => setIds.includes(id)).map((set) => set.prerequisiteSetId);
+    const modelIds = listModelIds([...setIds, ...prerequisiteIds]);
+    return store
+      .get(assetStore.assetsAtom)
+      .filter(({ id, status }) => modelIds.includes(id) && status !== 'ready');
+  }
+
+  async function downloadSets(
+    setIds: readonly ModelSetId[],
+    allowsCellular: boolean,
+  ): Promise<Outcome<undefined, 'insufficient_storage'>> {
+    const missingAssets = listMissingAssets(setIds);
+    if (missingAssets.length === 0) return succeed();
+    const queuedAssets = store
+      .get(assetStore.assetsAtom)
+      .filter((asset) => asset.status === 'downloading' || missingAssets.includes(asset));
+    if (!(await hasStorageFor(adapters.fileStore, sumRemainingBytes(queuedAssets)))) {
+      return fail('insufficient_storage');
+    }
+    await assetStore.markDownloading(missingAssets, allowsCellular);
+    queue.resume();
+    return succeed();
+  }
+
+  async function pauseSet(setId: ModelSetId): Promise<void> {
+    const modelIds = listModelIds([setId]);
+    await assetStore.endDownloads(modelIds, 'paused');
+    await queue.stop(modelIds);
+  }
+
+  async function deleteSet(setId: ModelSetId): Promise<void> {
+    const modelIds = listModelIds([setId]);
+    await assetStore.deleteRows(modelIds);
+    await queue.stop(modelIds);
+    for (const modelId of modelIds) await assetStore.deleteFile(getManifestEntry(manifest, modelId));
+  }
+
+  return {
+    selection,
+    embedderProfile: selection.embedderProfile,
+    languageProfile: selection.languageProfile,
+    /** The sets that this phone can run. */
+    setsAtom,
+    readySetsAtom,
+    networkStatusAtom: atom((get) => get(queue.stateAtom).networkStatus),
+    /** False for `imageText` on a phone with too little memory for it. */
+    isSetSupported: (setId: ModelSetId) => sets.some(({ id }) => id === setId),
+    isSetReady: (setId: ModelSetId) => store.get(readySetsAtom).includes(setId),
+    getModelPath: (modelId: ModelId) => getModelPath(getManifestEntry(manifest, modelId)),
+    getDownloadBytes: (setIds: readonly ModelSetId[]) => sumRemainingBytes(listMissingAssets(setIds)),
+    getStorageInfo: () => adapters.fileStore.getStorageInfo(),
+    /** Starts, resumes or retries. Resolves once queued; without `allowsCellular` the download waits for Wi-Fi. */
+    downloadSets: (setIds: readonly ModelSetId[], { allowsCellular = false } = {}) =>
+      runInOrder(() => downloadSets(setIds, allowsCellular)),
+    pauseSet: (setId: ModelSetId) => runInOrder(() => pauseSet(setId)),
+    deleteSet: (setId: ModelSetId) => runInOrder(() => deleteSet(setId)),
+    async start(): Promise<void> {
+      await assetStore.restore();
+      await queue.start();
+    },
+  };
 }

@@ -53,6 +53,10 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
   setupFiles: ['<rootDir>/test/support/setUpUiLibraries.js'],
+  setupFilesAfterEnv: [
+    ...sharedOptions.setupFilesAfterEnv,
+    '<rootDir>/test/support/configureTestingLibrary.ts',
+  ],
   transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
 }));
 

@@ -20,7 +20,7 @@ export interface Session {
   close(): Promise<void>;
 }
 
-async function openContext(adapters: Adapters): Promise<CoreContext> {
+async function openContext(adapters: Adapters, store: CoreContext['store']): Promise<CoreContext> {
   const deviceConnection = await adapters.openSqlConnection(DEVICE_DATABASE_PATH);
   const deviceDb = await openDatabase<DeviceTables>(deviceConnection, DEVICE_MIGRATIONS);
   try {
@@ -33,7 +33,7 @@ async function openContext(adapters: Adapters): Promise<CoreContext> {
       // Holding Kysely's connection keeps the export out of any open transaction.
       exportContentDatabase: (path) => db.connection().execute(() => contentConnection.exportTo(path)),
       changes: createChangeEvents(),
-      store: createStore(),
+      store,
       tasks: createBackgroundTasks(adapters.errorReporter),
     };
   } catch (error) {
@@ -48,10 +48,10 @@ async function closeContext({ tasks, db, deviceDb }: CoreContext): Promise<void>
   await deviceDb.destroy();
 }
 
-export async function openSession(adapters: Adapters): Promise<Session> {
+export async function openSession(adapters: Adapters, store = createStore()): Promise<Session> {
   await applyStagedLibrary(adapters.fileStore);
   await adapters.fileStore.delete(TEMPORARY_DIRECTORY);
-  const context = await openContext(adapters);
+  const context = await openContext(adapters, store);
   try {
     const services = await createServices(context);
     let closing: Promise<void> | undefined;

@@ -1,0 +1,56 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  copied: 'Copied',
+  copy: 'Copy',
+  delete: 'Delete',
+  discard: 'Discard',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  moreOptions: 'More options',
+  openPhoneSettings: 'Open settings',
+  rename: 'Rename',
+  retry: 'Try again',
+  save: 'Save',
+  settings: 'Settings',
+  share: 'Share',
+  tabs: { knowledge: 'Knowledge', chat: 'Chat', recordings: 'Recordings', translate: 'Translate' },
+  time: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    minutes: '{{minutes}} min',
+    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    left: 'About {{duration}} left',
+    underMinuteLeft: 'Less than a minute left',
+  },
+  size: { kilobytes: '{{size}} KB', megabytes: '{{size}} MB', gigabytes: '{{size}} GB' },
+  unsavedChanges: {
+    title: 'Save your changes?',
+    message: 'Your changes will be lost if you leave without saving.',
+    discard: 'Discard changes',
+    keepEditing: 'Keep editing',
+  },
+  loadError: {
+    title: "Couldn't load this",
+    message: 'Your content is still on this phone. Please try again.',
+  },
+  startupError: {
+    title: "Couldn't open your library",
+    newerTitle: 'Update the app',
+    newerMessage:
+      'Your library was saved by a newer version of this app. It is untouched. Update the app to open it.',
+  },
+};
+
+export const commonFailures = {
+  unexpected: 'Something went wrong. Please try again.',
+  model_missing: 'Set up models to use this.',
+  quota_exceeded: "You have reached today's free limit.",
+  insufficient_storage: 'Not enough storage. Free up some space and try again.',
+  needs_internet: 'Needs internet.',
+  unsupported_file: "Can't open this file.",
+  microphone_denied: 'Microphone access is off. Allow it in settings.',
+};

@@ -1,0 +1,33 @@
+import { chat, chatFailures } from './chat';
+import { common, commonFailures } from './common';
+import { knowledge, knowledgeFailures } from './knowledge';
+import { models, modelsFailures } from './models';
+import { paywall, paywallFailures } from './paywall';
+import { recordings, recordingsFailures } from './recordings';
+import { settings, settingsFailures } from './settings';
+import { translate, translateFailures } from './translate';
+import { workspace, workspaceFailures } from './workspace';
+
+export const en = {
+  chat,
+  common,
+  knowledge,
+  models,
+  paywall,
+  recordings,
+  settings,
+  translate,
+  workspace,
+  /** The text of every `Outcome` failure code. */
+  failures: {
+    ...chatFailures,
+    ...commonFailures,
+    ...knowledgeFailures,
+    ...modelsFailures,
+    ...paywallFailures,
+    ...recordingsFailures,
+    ...settingsFailures,
+    ...translateFailures,
+    ...workspaceFailures,
+  },
+};

@@ -1,0 +1,30 @@
+/** Interface languages, each named in itself. */
+export const LANGUAGE_NAMES = {
+  en: 'English',
+  es: 'Español',
+  fr: 'Français',
+  de: 'Deutsch',
+  ja: '日本語',
+  ko: '한국어',
+  zh: '简体中文',
+};
+
+export type InterfaceLanguage = keyof typeof LANGUAGE_NAMES;
+
+export const INTERFACE_LANGUAGES = Object.keys(LANGUAGE_NAMES) as InterfaceLanguage[];
+
+function findLanguage(locale: string): InterfaceLanguage | undefined {
+  return INTERFACE_LANGUAGES.find((language) => language === locale.split('-')[0]);
+}
+
+/**
+ * Returns the locale for text and formatting. The phone's regional variant of the language is used when it has
+ * one, so that `en-GB` gets its own dates.
+ */
+export function resolveLocale(
+  choice: InterfaceLanguage | 'system',
+  preferredLocales: readonly string[],
+): string {
+  if (choice === 'system') return preferredLocales.find(findLanguage) ?? 'en';
+  return preferredLocales.find((locale) => findLanguage(locale) === choice) ?? choice;
+}

@@ -20,9 +20,17 @@ export interface RecorderSession {
   getStatus(): RecorderStatus;
 }
 
+export interface RecorderSessionOptions {
+  continuesInBackground: boolean;
+  /** The session stops at this file size on a platform that suspends JavaScript timers in the background. */
+  maxSizeBytes?: number;
+}
+
 export interface AudioRecorder {
+  /** The `FileStore` directory in which sessions create their files. Start-up deletes what is left in it. */
+  captureDirectory: string;
   getPermission(): Promise<MicrophonePermission>;
   requestPermission(): Promise<MicrophonePermission>;
   /** One session exists at a time. */
-  prepareSession(options: { continuesInBackground: boolean }): Promise<RecorderSession>;
+  prepareSession(options: RecorderSessionOptions): Promise<RecorderSession>;
 }

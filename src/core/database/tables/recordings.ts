@@ -28,6 +28,10 @@ export interface RecordingTables {
     language: string | null;
     addedSourceId: string | null;
     playbackPositionMs: Generated<number>;
+    /** Identifies the delivery that created the recording, so that a repeated delivery is not imported again. */
+    importKey: string | null;
+    /** 1 while the user has not acknowledged that the recording was recovered after a kill. */
+    isRecovered: Generated<0 | 1>;
     createdAt: number;
   };
   paragraphs: {
@@ -42,5 +46,27 @@ export interface RecordingTables {
     segments: string;
     edited: Generated<0 | 1>;
     isUnclear: Generated<0 | 1>;
+  };
+  recordingWaveforms: {
+    recordingId: string;
+    /** Evenly spaced amplitudes from 0 to 255. */
+    peaks: Uint8Array;
+  };
+  bookmarks: {
+    id: string;
+    recordingId: string;
+    positionMs: number;
+  };
+  /** Files that no recording refers to, or not yet. Start-up deletes them. */
+  unreferencedAudioFiles: {
+    path: string;
+  };
+  /** The content table of the `recordingSearchIndex` FTS5 index. */
+  recordingSearchEntries: {
+    id: Generated<number>;
+    recordingId: string;
+    /** Null for the entry of the title. */
+    paragraphId: string | null;
+    terms: string;
   };
 }

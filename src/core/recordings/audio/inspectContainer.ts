@@ -1,0 +1,58 @@
+import { ADTS, type Input } from 'mediabunny';
+
+import type { FileStore } from '../../../ports/FileStore';
+import { throwIfAborted } from '../../runtime/abort';
+import { CONTAINER_EXTENSIONS, withMediaInput } from './mediaInput';
+
+export interface ContainerInfo {
+  extension: string;
+  hasAudio: boolean;
+  hasVideo: boolean;
+  isAac: boolean;
+  /** A bare AAC stream, in which Android's player cannot seek. */
+  isAdts: boolean;
+}
+
+async function readContainerInfo(input: Input): Promise<ContainerInfo> {
+  const format = await input.getFormat();
+  const [audioTrack] = await input.getAudioTracks();
+  return {
+    extension: CONTAINER_EXTENSIONS.get(format)!,
+    hasAudio: audioTrack !== undefined,
+    hasVideo: (await input.getVideoTracks()).length > 0,
+    isAac: (await audioTrack?.getCodec()) === 'aac',
+    isAdts: format === ADTS,
+  };
+}
+
+async function readDurationMs(input: Input): Promise<number | null> {
+  const [track] = await input.getAudioTracks();
+  if (!track) return null;
+  const seconds = (await track.getDurationFromMetadata()) ?? (await track.computeDuration());
+  return Math.round(seconds * 1000);
+}
+
+async function parseContainer<Result>(
+  fileStore: FileStore,
+  path: string,
+  signal: AbortSignal,
+  read: (input: Input) => Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await withMediaInput(fileStore, path, signal, read);
+  } catch {
+    // mediabunny throws plain errors for malformed input. The system's decoder decides whether the file is usable.
+    throwIfAborted(signal);
+    return null;
+  }
+}
+
+/** Returns null for a container that is unknown or malformed. */
+export function inspectContainer(fileStore: FileStore, path: string, signal: AbortSignal) {
+  return parseContainer(fileStore, path, signal, readContainerInfo);
+}
+
+/** Returns the duration that the container states for its first audio track, or null. Nothing is decoded. */
+export function readContainerDurationMs(fileStore: FileStore, path: string, signal: AbortSignal) {
+  return parseContainer(fileStore, path, signal, readDurationMs);
+}

@@ -1,8 +1,86 @@
-// SKELETON: the owner replaces this file.
+import type { ModelService } from '../models/createModelService';
+import type { InferenceScheduler } from '../models/InferenceScheduler';
 import type { CoreContext } from '../runtime/CoreContext';
+import { fail, succeed } from '../runtime/outcome';
+import type { SearchService } from '../search/createSearchService';
+import { createCategoryOperations } from './categories';
+import { createImageTextReader } from './createImageTextReader';
+import { deleteDraft, getDraft, saveDraft, type Draft, type DraftTarget } from './drafts';
+import { createImportQueue } from './import/createImportQueue';
+import { withPdfDocument } from './import/readPdfFile';
+import type { KnowledgeContext } from './KnowledgeContext';
+import { saveRecordingSource, type RecordingSnapshot } from './saveRecordingSource';
+import { createSourceOrganization } from './sourceOrganization';
+import {
+  getSource,
+  getSourceText,
+  listPageRangesWithoutText,
+  listSources,
+  listSourceSummaries,
+  listTopics,
+  type SourceCursor,
+  type SourceFilter,
+} from './sourceQueries';
+import { createTextSourceOperations } from './textSources';
 
 export type KnowledgeService = ReturnType<typeof createKnowledgeService>;
 
-export function createKnowledgeService(_context: CoreContext, _dependencies: object) {
-  return { async start() {} };
+interface Dependencies {
+  models: ModelService;
+  inference: InferenceScheduler;
+  search: SearchService;
+}
+
+export function createKnowledgeService(coreContext: CoreContext, { search, ...dependencies }: Dependencies) {
+  const { adapters, db, changes } = coreContext;
+  const context: KnowledgeContext = {
+    ...coreContext,
+    async publishSource(sourceId) {
+      changes.emit({ topic: 'sources', id: sourceId });
+      changes.emit({ topic: 'categories' });
+      await search.indexSource(sourceId);
+    },
+  };
+  // Held in memory only, so that no password reaches the database or a backup.
+  const pdfPasswords = new Map<string, string>();
+  const { resumeImports, ...importQueue } = createImportQueue(context, pdfPasswords);
+  const { startImageTextReader, retryImageText } = createImageTextReader(context, dependencies);
+
+  return {
+    ...createCategoryOperations(context),
+    ...createTextSourceOperations(context),
+    ...createSourceOrganization(context),
+    ...importQueue,
+    retryImageText,
+    saveRecordingSource: (snapshot: RecordingSnapshot) => saveRecordingSource(context, snapshot),
+
+    getSource: (sourceId: string) => getSource(db, sourceId),
+    getSourceText: (sourceId: string) => getSourceText(db, sourceId),
+    listSources: (filter: SourceFilter = { kind: 'all' }, cursor: SourceCursor | null = null) =>
+      listSources(db, filter, cursor),
+    listSourceSummaries: (sourceIds: readonly string[]) => listSourceSummaries(db, sourceIds),
+    listPageRangesWithoutText: (sourceId: string) => listPageRangesWithoutText(db, sourceId),
+    listTopics: (limit: number) => listTopics(db, limit),
+
+    getDraft: (target: DraftTarget) => getDraft(db, target),
+    saveDraft: (target: DraftTarget, draft: Draft) => saveDraft(db, target, draft),
+    deleteDraft: (target: DraftTarget) => deleteDraft(db, target),
+
+    /** Returns the password that opened the PDF since launch. */
+    getPdfPassword: (sourceId: string): string | null => pdfPasswords.get(sourceId) ?? null,
+
+    async unlockPdf(sourceId: string, password: string) {
+      const path = (await getSource(db, sourceId))?.filePath;
+      if (!path) return fail('source_deleted');
+      return withPdfDocument<undefined, never>(adapters.pdfTextExtractor, { path, password }, async () => {
+        pdfPasswords.set(sourceId, password);
+        return succeed();
+      });
+    },
+
+    async start(): Promise<void> {
+      await resumeImports();
+      startImageTextReader();
+    },
+  };
 }

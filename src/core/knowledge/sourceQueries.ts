@@ -1,0 +1,146 @@
+import { sql } from 'kysely';
+
+import type { ContentDatabase } from '../database/ContentDatabase';
+import type { BodyAnchor } from '../database/tables/knowledge';
+import { getNameKey } from './names';
+
+const PAGE_SIZE = 40;
+
+export type SourceFilter =
+  { kind: 'all' } | { kind: 'category'; categoryId: string } | { kind: 'topic'; topic: string };
+
+/** The sort key of the last source of a page. */
+export interface SourceCursor {
+  updatedAt: number;
+  rowId: number;
+}
+
+export interface SourceText {
+  body: string;
+  anchors: BodyAnchor[];
+}
+
+export type SourceSummary = Awaited<ReturnType<typeof listSourceSummaries>>[number];
+export type Source = NonNullable<Awaited<ReturnType<typeof getSource>>>;
+
+function selectSummaries(db: ContentDatabase) {
+  return db
+    .selectFrom('sources')
+    .leftJoin('recordings', 'recordings.id', 'sources.recordingId')
+    .select([
+      'sources.id',
+      'sources.kind',
+      'sources.title',
+      'sources.categoryId',
+      'sources.pageCount',
+      'sources.textStatus',
+      'sources.indexStatus',
+      'sources.updatedAt',
+      'recordings.durationMs',
+    ]);
+}
+
+/** Returns the sources that exist, in the order of `sourceIds`. */
+export async function listSourceSummaries(db: ContentDatabase, sourceIds: readonly string[]) {
+  const rows = await selectSummaries(db).where('sources.id', 'in', sourceIds).execute();
+  return rows.sort((first, second) => sourceIds.indexOf(first.id) - sourceIds.indexOf(second.id));
+}
+
+/** Returns one page, most recently changed first. */
+export async function listSources(
+  db: ContentDatabase,
+  filter: SourceFilter,
+  cursor: SourceCursor | null,
+): Promise<{ sources: SourceSummary[]; nextCursor: SourceCursor | null }> {
+  let query = selectSummaries(db).select(sql<number>`sources.rowid`.as('rowId'));
+  if (filter.kind === 'category') query = query.where('sources.categoryId', '=', filter.categoryId);
+  if (filter.kind === 'topic') {
+    const topicKey = getNameKey(filter.topic);
+    const sourceIds = db.selectFrom('sourceTopics').select('sourceId').where('topicKey', '=', topicKey);
+    query = query.where('sources.id', 'in', sourceIds);
+  }
+  if (cursor) {
+    query = query.where(
+      sql<boolean>`(sources.updatedAt, sources.rowid) < (${cursor.updatedAt}, ${cursor.rowId})`,
+    );
+  }
+  const sources = await query
+    .orderBy('sources.updatedAt', 'desc')
+    .orderBy(sql`sources.rowid`, 'desc')
+    .limit(PAGE_SIZE)
+    .execute();
+  const last = sources[PAGE_SIZE - 1];
+  return { sources, nextCursor: last ? { updatedAt: last.updatedAt, rowId: last.rowId } : null };
+}
+
+/** Returns everything but the body, or null if the source was deleted. */
+export async function getSource(db: ContentDatabase, sourceId: string) {
+  const row = await selectSummaries(db)
+    .select([
+      'sources.filePath',
+      'sources.recordingId',
+      'sources.isPasswordProtected',
+      'sources.bodyVersion',
+      'sources.createdAt',
+    ])
+    .where('sources.id', '=', sourceId)
+    .executeTakeFirst();
+  if (!row) return null;
+  const topicRows = await db
+    .selectFrom('sourceTopics')
+    .select('label')
+    .where('sourceId', '=', sourceId)
+    .orderBy('sortOrder')
+    .execute();
+  return {
+    ...row,
+    isPasswordProtected: row.isPasswordProtected === 1,
+    topics: topicRows.map(({ label }) => label),
+  };
+}
+
+export async function getSourceText(db: ContentDatabase, sourceId: string): Promise<SourceText | null> {
+  const row = await db
+    .selectFrom('sourceBodies')
+    .select(['body', 'anchors'])
+    .where('sourceId', '=', sourceId)
+    .executeTakeFirst();
+  return row ? { body: row.body, anchors: JSON.parse(row.anchors) as BodyAnchor[] } : null;
+}
+
+/** Returns the runs of consecutive PDF pages that have no text layer. */
+export async function listPageRangesWithoutText(db: ContentDatabase, sourceId: string) {
+  const row = await db
+    .selectFrom('sources')
+    .innerJoin('sourceBodies', 'sourceBodies.sourceId', 'sources.id')
+    .select(['pageCount', 'anchors'])
+    .where('id', '=', sourceId)
+    .executeTakeFirst();
+  if (!row?.pageCount) return [];
+  const textPageNumbers = (JSON.parse(row.anchors) as BodyAnchor[]).flatMap(
+    (anchor) => anchor.pageNumber ?? [],
+  );
+  return [...textPageNumbers, row.pageCount + 1]
+    .map((pageNumber, index) => ({ first: (textPageNumbers[index - 1] ?? 0) + 1, last: pageNumber - 1 }))
+    .filter(({ first, last }) => first <= last);
+}
+
+export async function findSourceIdByContentHash(db: ContentDatabase, contentHash: string) {
+  const row = await db
+    .selectFrom('sources')
+    .select('id')
+    .where('contentHash', '=', contentHash)
+    .executeTakeFirst();
+  return row?.id ?? null;
+}
+
+/** Returns the topics that most sources share; among equals, the newest first. */
+export function listTopics(db: ContentDatabase, limit: number) {
+  return db
+    .selectFrom('topics')
+    .select(['label', 'sourceCount'])
+    .orderBy('sourceCount', 'desc')
+    .orderBy(sql`rowid`, 'desc')
+    .limit(limit)
+    .execute();
+}

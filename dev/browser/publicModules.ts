@@ -1,0 +1,26 @@
+import type * as SqliteModule from '@sqlite.org/sqlite-wasm';
+import type * as PdfJsModule from 'pdfjs-dist';
+
+/** Both libraries find their other files through `import.meta.url`, so they stay outside the bundle. */
+function importPublicModule<Module>(url: string): Promise<Module> {
+  return import(/* @metro-ignore */ url) as Promise<Module>;
+}
+
+export async function loadSqlite(): Promise<SqliteModule.Sqlite3Static> {
+  const { default: initSqlite } = await importPublicModule<typeof SqliteModule>('/sqlite/index.mjs');
+  return initSqlite();
+}
+
+export async function loadPdfJs(): Promise<typeof PdfJsModule> {
+  const pdfJs = await importPublicModule<typeof PdfJsModule>('/pdfjs/legacy/build/pdf.min.mjs');
+  pdfJs.GlobalWorkerOptions.workerSrc = '/pdfjs/legacy/build/pdf.worker.min.mjs';
+  return pdfJs;
+}
+
+export const PDF_JS_OPTIONS = {
+  cMapUrl: '/pdfjs/cmaps/',
+  standardFontDataUrl: '/pdfjs/standard_fonts/',
+  wasmUrl: '/pdfjs/wasm/',
+  // Errors only.
+  verbosity: 0,
+};

@@ -1,0 +1,22 @@
+import type { PreviewHandle } from '../previewHandle';
+import { ActionButton } from './ActionButton';
+
+export function StoreActions({ preview }: { preview: PreviewHandle }) {
+  const store = preview.adapters.purchaseGateway;
+  return (
+    <section>
+      <h2>Store account</h2>
+      <div className="actions">
+        <ActionButton label="Approve deferred" onPress={store.approvePendingPurchases} />
+        <ActionButton label="Refund all" onPress={store.refundPurchases} />
+        <ActionButton label="Expired pass" onPress={store.grantExpiredPass} />
+        <ActionButton label="Permanent Pro" onPress={store.grantPermanent} />
+        <ActionButton
+          label="Family shared Pro"
+          onPress={() => store.grantPermanent({ isFamilyShared: true })}
+        />
+      </div>
+      <p>The app sees account changes at its next launch or restore.</p>
+    </section>
+  );
+}

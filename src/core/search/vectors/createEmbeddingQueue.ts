@@ -1,0 +1,112 @@
+import { atom } from 'jotai/vanilla';
+
+import { isAbortError, throwIfAborted } from '../../runtime/abort';
+import type { CoreContext } from '../../runtime/CoreContext';
+import { createWorker } from '../../runtime/worker';
+import { createYielder } from '../../runtime/yielder';
+import type { SearchDependencies } from '../SearchDependencies';
+import {
+  completeSource,
+  countUnembeddedChunks,
+  listUnembeddedChunks,
+  queueOutdatedSources,
+  saveEmbeddings,
+  selectQueuedSources,
+  type ChunkVector,
+} from './embeddingStore';
+import { isEngineUnavailable } from './isEngineUnavailable';
+
+const CHUNKS_PER_TRANSACTION = 8;
+
+/** Counts chunks since the queue was last empty. */
+export interface EmbeddingProgress {
+  embeddedCount: number;
+  totalCount: number;
+  /** The battery is low. */
+  isPaused: boolean;
+}
+
+/** Embeds the chunks of sources whose `indexStatus` is `keywords`, newest source first. */
+export function createEmbeddingQueue(context: CoreContext, { models, inference }: SearchDependencies) {
+  const { adapters, db, store, tasks } = context;
+  const embedderId = models.embedderProfile.id;
+  const progressAtom = atom<EmbeddingProgress | null>(null);
+  const yieldIfNeeded = createYielder();
+  /** Skipped until the next launch, so that one failing source does not hold up the others. */
+  const failedSourceIds: string[] = [];
+  let embeddedCount = 0;
+  /** Null when the queue may have changed since it was counted. */
+  let remainingCount: number | null = null;
+
+  async function publishProgress(isPaused: boolean): Promise<void> {
+    const chunkCount = remainingCount ?? (await countUnembeddedChunks(db, embedderId));
+    remainingCount = chunkCount;
+    const progress = { embeddedCount, totalCount: embeddedCount + chunkCount, isPaused };
+    store.set(progressAtom, chunkCount > 0 ? progress : null);
+  }
+
+  function clearProgress(): void {
+    embeddedCount = 0;
+    store.set(progressAtom, null);
+  }
+
+  async function embedNextChunks(sourceId: string): Promise<void> {
+    const chunks = await listUnembeddedChunks(db, embedderId, sourceId, CHUNKS_PER_TRANSACTION);
+    const vectors: ChunkVector[] = [];
+    // One job per chunk lets a question take the engine between any two.
+    for (const { chunkId, text } of chunks) {
+      throwIfAborted(tasks.shutdownSignal);
+      const options = { priority: 'background', signal: tasks.shutdownSignal } as const;
+      vectors.push({
+        chunkId,
+        vector: await inference.withEmbedder(options, (engine) => engine.embedDocument(text)),
+      });
+      await yieldIfNeeded();
+    }
+    if (vectors.length > 0) await saveEmbeddings(db, embedderId, vectors);
+    embeddedCount += vectors.length;
+    if (remainingCount !== null) remainingCount = Math.max(0, remainingCount - vectors.length);
+    if (chunks.length < CHUNKS_PER_TRANSACTION) await completeSource(db, embedderId, sourceId);
+  }
+
+  async function findNextSource() {
+    if (!models.isSetReady('language')) return undefined;
+    if (remainingCount === null) await queueOutdatedSources(db, embedderId);
+    return selectQueuedSources(db)
+      .where('id', 'not in', failedSourceIds)
+      .orderBy('updatedAt', 'desc')
+      .limit(1)
+      .executeTakeFirst();
+  }
+
+  async function processNextBatch(): Promise<boolean> {
+    if (adapters.appLifecycle.getState() !== 'active') return false;
+    await yieldIfNeeded();
+    const source = await findNextSource();
+    if (!source) {
+      clearProgress();
+      return false;
+    }
+    const isPaused = await adapters.deviceInfo.isBatteryLow();
+    await publishProgress(isPaused);
+    if (isPaused) return false;
+    try {
+      await embedNextChunks(source.id);
+    } catch (error) {
+      if (isAbortError(error) || isEngineUnavailable(error)) return false;
+      failedSourceIds.push(source.id);
+      adapters.errorReporter.report(error, `embed source ${source.id}`);
+    }
+    return true;
+  }
+
+  const worker = createWorker(tasks, 'embed chunks', processNextBatch);
+
+  return {
+    progressAtom,
+    wake(): void {
+      remainingCount = null;
+      worker.wake();
+    },
+  };
+}

@@ -2,12 +2,7 @@ import type { Atom } from 'jotai/vanilla';
 
 import type { HighlightOrigin } from '../database/tables/highlights';
 import type { Outcome } from '../runtime/outcome';
-
-/** Offsets in a paragraph's saved text, in UTF-16 code units. */
-export interface QuoteRange {
-  start: number;
-  end: number;
-}
+import type { TextRange } from '../text/TextRange';
 
 export interface Highlight {
   id: string;
@@ -21,11 +16,11 @@ export interface Highlight {
   /** The quote no longer appears word for word in the paragraph. */
   isChanged: boolean;
   /** Null if `isChanged`. */
-  range: QuoteRange | null;
+  range: TextRange | null;
 }
 
-export type GenerationFailureCode =
-  'model_missing' | 'no_highlights_found' | 'highlights_failed' | 'cancelled';
+type GenerationFailureCode =
+  'model_missing' | 'no_highlights_found' | 'highlights_failed' | 'insufficient_storage' | 'cancelled';
 
 export interface HighlightService {
   /** The finished fraction, from 0 to 1, by the id of each recording whose highlights are being generated. */
@@ -39,6 +34,6 @@ export interface HighlightService {
   /** In time order. Changes with the topic `highlights`, which also follows every `transcript` event. */
   list(recordingId: string): Promise<Highlight[]>;
   /** Highlights `range` of the saved paragraph, or all of it. Adding the same quote twice keeps one. */
-  add(selection: { paragraphId: string; range?: QuoteRange }): Promise<Outcome<undefined, 'empty_selection'>>;
+  add(selection: { paragraphId: string; range?: TextRange }): Promise<Outcome<undefined, 'empty_selection'>>;
   remove(highlightId: string): Promise<void>;
 }

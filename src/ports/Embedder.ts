@@ -5,6 +5,14 @@ export interface LoadedEmbedder {
   unload(): Promise<void>;
 }
 
+export interface EmbedderOptions {
+  modelPath: string;
+  maxTokenCount: number;
+  pooling: 'last' | 'mean' | 'cls';
+  /** The control token that the model expects after every input, or an empty string. */
+  endToken: string;
+}
+
 export interface Embedder {
-  load(options: { modelPath: string; maxTokenCount: number }): Promise<LoadedEmbedder>;
+  load(options: EmbedderOptions): Promise<LoadedEmbedder>;
 }

@@ -31,9 +31,12 @@ export function createEngineLoaders(adapters: Adapters, { getModelPath, selectio
   }
 
   async function loadEmbedder() {
+    const { id, maxTokenCount, pooling, endToken } = embedderProfile;
     const embedder = await adapters.embedder.load({
-      modelPath: getModelPath(embedderProfile.id),
-      maxTokenCount: embedderProfile.maxTokenCount,
+      modelPath: getModelPath(id),
+      maxTokenCount,
+      pooling,
+      endToken,
     });
     return { engine: createEmbeddingEngine(embedder, embedderProfile), unload: embedder.unload };
   }

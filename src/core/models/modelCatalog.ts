@@ -1,3 +1,5 @@
+import type { EmbedderOptions } from '../../ports/Embedder';
+
 export type ModelSetId = 'speech' | 'language' | 'imageText';
 
 export const REQUIRED_SET_IDS: readonly ModelSetId[] = ['speech', 'language'];
@@ -24,11 +26,10 @@ export interface LanguageProfile {
   projectorId: ModelId | null;
 }
 
-export interface EmbedderProfile {
+export interface EmbedderProfile extends Omit<EmbedderOptions, 'modelPath'> {
   id: ModelId;
   /** The leading dimensions that are kept of the model's output. */
   dimensionCount: number;
-  maxTokenCount: number;
   queryPrefix: string;
   documentPrefix: string;
   /** The cosine similarity below which a passage is unrelated to a query. */
@@ -48,6 +49,8 @@ export const EMBEDDER_PROFILE: EmbedderProfile = {
   id: 'qwen3-embedding-0.6b',
   dimensionCount: 512,
   maxTokenCount: 512,
+  pooling: 'last',
+  endToken: '<|endoftext|>',
   queryPrefix: 'Instruct: Given a question, retrieve passages that answer the question\nQuery:',
   documentPrefix: '',
   // An estimate. `npm run eval:models` measures it on the real weights.

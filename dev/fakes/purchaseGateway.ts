@@ -18,6 +18,7 @@ export function createFakePurchaseGateway({
   keyValueStore: KeyValueStore;
 }) {
   let behaviour: StoreBehaviour = 'grant';
+  let omitsRefunds = false;
   const deferredDurations: PassDuration[] = [];
   const finishedIds = new Set<string>();
   const releasedIds = new Set<string>();
@@ -62,7 +63,12 @@ export function createFakePurchaseGateway({
         deferredDurations.push(duration);
         return { status: 'pending' };
       }),
-    listTransactions: () => respond(readHistory),
+    listTransactions: () =>
+      respond(() => {
+        const isListed = ({ id, isRefunded }: StoreTransaction) =>
+          !omitsRefunds || !(isRefunded || releasedIds.has(id));
+        return { transactions: readHistory().filter(isListed), omitsRefunds };
+      }),
     restorePurchases: () => respond(() => {}),
     finishTransaction: (id) => respond(() => void finishedIds.add(id)),
     releaseExpiredPasses: (ids) => respond(() => ids.forEach((id) => releasedIds.add(id))),
@@ -77,6 +83,8 @@ export function createFakePurchaseGateway({
       behaviour = nextBehaviour;
       behaviourListeners.notify();
     },
+    /** Lists neither refunded nor released transactions, as Google Play does. */
+    omitRefunds: () => void (omitsRefunds = true),
     approvePendingPurchases(): void {
       deferredDurations
         .splice(0)

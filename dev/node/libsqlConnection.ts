@@ -7,10 +7,9 @@ import type { OpenSqlConnection, SqlRow, SqlValue } from '../../src/ports/SqlCon
 
 type NativeValue = string | number | null | ArrayBuffer;
 
-/** libsql binds every JavaScript number as REAL, whereas expo-sqlite binds whole numbers as INTEGER. */
+/** Numbers stay as they are: libsql binds them as REAL, as expo-sqlite does. */
 function toNativeValue(value: SqlValue) {
-  if (value instanceof Uint8Array) return Buffer.from(value.buffer, value.byteOffset, value.byteLength);
-  return Number.isSafeInteger(value) ? BigInt(value as number) : value;
+  return value instanceof Uint8Array ? Buffer.from(value.buffer, value.byteOffset, value.byteLength) : value;
 }
 
 function toRow(nativeRow: Record<string, NativeValue>): SqlRow {

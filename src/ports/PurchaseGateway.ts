@@ -21,12 +21,18 @@ export interface StoreTransaction {
 export type PurchaseResult =
   { status: 'purchased'; transaction: StoreTransaction } | { status: 'pending' | 'cancelled' | 'refused' };
 
+export interface TransactionListing {
+  transactions: StoreTransaction[];
+  /** True if the store drops a refunded transaction from the list instead of marking it. */
+  omitsRefunds: boolean;
+}
+
 /** Every method rejects when the store is unreachable. */
 export interface PurchaseGateway {
   listOffers(): Promise<PassOffer[]>;
   purchasePass(duration: PassDuration): Promise<PurchaseResult>;
   /** Returns the paid transactions that the store holds. Never prompts the user. */
-  listTransactions(): Promise<StoreTransaction[]>;
+  listTransactions(): Promise<TransactionListing>;
   /** Synchronizes with the store account. Can prompt the user to sign in. */
   restorePurchases(): Promise<void>;
   /** Confirms delivery. Call after the transaction is stored. */

@@ -2,7 +2,7 @@ import type { PassDuration, PassOffer, StoreTransaction } from '../../ports/Purc
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed, type Failure, type Outcome } from '../runtime/outcome';
 import { applyExpiry, foldTransactions, listEndedPassIds } from './entitlement';
-import { readTransactions, saveTransactions } from './ledger';
+import { flagTransactions, listUnreleasedIds, readTransactions, saveTransactions } from './ledger';
 
 type StoreOutcome<Value, Code extends string = never> = Promise<Outcome<Value, Code | 'store_unreachable'>>;
 
@@ -26,10 +26,21 @@ export function createPurchases({ adapters, deviceDb }: CoreContext, onLedgerCha
   }
 
   async function synchronizeLedger(): Promise<{ ok: true } | Failure<'store_unreachable'>> {
+    // Read first, so that a purchase that completes during the listing is not taken for a refund.
+    const expectedIds = await listUnreleasedIds(deviceDb);
     const listing = await callStore(() => purchaseGateway.listTransactions());
     if (!listing.ok) return listing;
-    await deliverTransactions(listing.value);
+    const { transactions, omitsRefunds } = listing.value;
+    if (omitsRefunds) {
+      const missingIds = expectedIds.filter(
+        (id) => !transactions.some((transaction) => transaction.id === id),
+      );
+      await flagTransactions(deviceDb, missingIds, 'isRefunded');
+    }
+    await deliverTransactions(transactions);
+
     const endedPassIds = listEndedPassIds(await readTransactions(deviceDb), clock.now());
+    await flagTransactions(deviceDb, endedPassIds, 'isReleased');
     return callStore(() => purchaseGateway.releaseExpiredPasses(endedPassIds));
   }
 

@@ -22,10 +22,26 @@ export async function saveTransactions(
 }
 
 export async function readTransactions(db: DeviceDatabase): Promise<StoreTransaction[]> {
-  const rows = await db.selectFrom('storeTransactions').selectAll().execute();
+  const rows = await db
+    .selectFrom('storeTransactions')
+    .select(['id', 'productId', 'grant', 'purchasedAt', 'isRefunded', 'isFamilyShared'])
+    .execute();
   return rows.map((row) => ({
     ...row,
     isRefunded: row.isRefunded === 1,
     isFamilyShared: row.isFamilyShared === 1,
   }));
+}
+
+export async function listUnreleasedIds(db: DeviceDatabase): Promise<string[]> {
+  const rows = await db.selectFrom('storeTransactions').select('id').where('isReleased', '=', 0).execute();
+  return rows.map(({ id }) => id);
+}
+
+export async function flagTransactions(
+  db: DeviceDatabase,
+  ids: readonly string[],
+  flag: 'isRefunded' | 'isReleased',
+): Promise<void> {
+  await db.updateTable('storeTransactions').set(flag, 1).where('id', 'in', ids).execute();
 }

@@ -10,6 +10,8 @@ export interface BillingTables {
     purchasedAt: number;
     isRefunded: 0 | 1;
     isFamilyShared: 0 | 1;
+    /** The pass ended and was returned to the store, which can stop listing it. */
+    isReleased: Generated<0 | 1>;
   };
   usageCounters: {
     dayKey: string;

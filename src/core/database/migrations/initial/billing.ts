@@ -5,7 +5,8 @@ export const billingSchema = [
     "grant" TEXT NOT NULL,
     purchasedAt INTEGER NOT NULL,
     isRefunded INTEGER NOT NULL,
-    isFamilyShared INTEGER NOT NULL
+    isFamilyShared INTEGER NOT NULL,
+    isReleased INTEGER NOT NULL DEFAULT 0
   )`,
   `CREATE TABLE usageCounters (
     dayKey TEXT PRIMARY KEY,

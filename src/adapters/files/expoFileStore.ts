@@ -1,0 +1,97 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileStore } from '../../ports/FileStore';
+import { resolvePath, resolveUri } from './appPaths';
+
+/** iOS puts a copy of each document that another app opens with this one here. */
+export const OPENED_FILES_DIRECTORY = 'Inbox';
+
+const getFile = (path: string) => new File(Paths.document, path);
+const getDirectory = (path: string) => new Directory(Paths.document, path);
+
+/** Copying and moving need the parent directory to exist. */
+function prepareDestination(path: string): File {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function listFiles(path: string): string[] {
+  const directory = getDirectory(path);
+  if (!directory.exists) return [];
+  return directory.list().flatMap((entry) => {
+    const entryPath = `${path}/${entry.name}`;
+    return entry instanceof Directory ? listFiles(entryPath) : [entryPath];
+  });
+}
+
+function withHandle<Result>(
+  file: File,
+  mode: FileMode,
+  operation: (handle: ReturnType<File['open']>) => Result,
+) {
+  const handle = file.open(mode);
+  try {
+    return operation(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+function isTemporaryCopy(uri: string): boolean {
+  // iOS spells the same container as /private/var and as /var.
+  const normalizeUri = (value: string) => value.replace('file:///private/', 'file:///');
+  return [Paths.cache, getDirectory(OPENED_FILES_DIRECTORY)].some((directory) =>
+    normalizeUri(uri).startsWith(normalizeUri(directory.uri)),
+  );
+}
+
+/** `hashFile` is react-native-blob-util's `fs.hash`, which streams the file. */
+export function createExpoFileStore(
+  hashFile: (path: string, algorithm: 'sha256') => Promise<string>,
+): FileStore {
+  return {
+    async getSizeBytes(path) {
+      const file = getFile(path);
+      return file.exists ? file.size : null;
+    },
+    listFiles: async (directory) => listFiles(directory),
+    readBytes: async (path, offsetBytes, lengthBytes) =>
+      withHandle(getFile(path), FileMode.ReadOnly, (handle) => {
+        handle.offset = offsetBytes;
+        return handle.readBytes(lengthBytes);
+      }),
+    async writeBytes(path, offsetBytes, bytes) {
+      const file = getFile(path);
+      // iOS cannot open a missing file for writing.
+      if (!file.exists) file.create({ intermediates: true });
+      withHandle(file, FileMode.ReadWrite, (handle) => {
+        handle.offset = offsetBytes;
+        handle.writeBytes(bytes);
+      });
+    },
+    copy: async (sourcePath, destinationPath) =>
+      getFile(sourcePath).copy(prepareDestination(destinationPath), { overwrite: true }),
+    async move(sourcePath, destinationPath) {
+      const destination = prepareDestination(destinationPath);
+      if (getFile(sourcePath).exists) return getFile(sourcePath).move(destination);
+      // A directory that is moved onto an existing directory would end up inside it.
+      if (getDirectory(destinationPath).exists)
+        throw new Error(`destinationPath (${destinationPath}) exists`);
+      return getDirectory(sourcePath).move(getDirectory(destinationPath));
+    },
+    async delete(path) {
+      [getFile(path), getDirectory(path)].find((entry) => entry.exists)?.delete();
+    },
+    computeSha256: async (path) => (await hashFile(resolvePath(path), 'sha256')).toLowerCase(),
+    copyExternalFile: async ({ uri }, destinationPath) =>
+      new File(uri).copy(prepareDestination(destinationPath), { overwrite: true }),
+    async releaseExternalFile({ uri }) {
+      if (!isTemporaryCopy(uri)) return;
+      const file = new File(uri);
+      if (file.exists) file.delete();
+    },
+    getUri: async (path) => resolveUri(path),
+    getStorageInfo: async () => ({ freeBytes: Paths.availableDiskSpace, totalBytes: Paths.totalDiskSpace }),
+  };
+}

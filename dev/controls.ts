@@ -9,7 +9,7 @@ export interface ControlValues {
   battery: 'normal' | 'low';
   /** `low` is just under the app's reserve. `full` also fails file writes. */
   storage: 'free' | 'low' | 'full';
-  microphone: 'granted' | 'denied';
+  microphone: 'granted' | 'muted' | 'denied';
   authentication: 'success' | 'cancelled' | 'unavailable';
   voices: 'silent' | 'browser' | 'none';
   download: ModelSourceFault;

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type UIEvent } from 'react
 
 import type { PdfViewer, PdfViewerProps } from '../../src/ports/PdfViewer';
 import type { OpfsFileStore } from './opfsFileStore';
-import { loadPdfJs, PDF_JS_OPTIONS } from './publicModules';
+import { getPdfDocument } from './publicModules';
 
 const RENDER_SCALE = 1.5;
 /** Pages further than this from the current one hold no canvas. */
@@ -23,7 +23,11 @@ function PdfPage({ pdf, pageNumber, onError }: PageProps) {
       Object.assign(canvas, { width: viewport.width, height: viewport.height });
       await page.render({ canvas, viewport }).promise;
     }
-    pdf.getPage(pageNumber).then(renderPage).catch(reportError);
+    // Closing the document rejects its pending renders.
+    pdf
+      .getPage(pageNumber)
+      .then(renderPage)
+      .catch((error) => canvasRef.current && reportError(error));
   }, [pdf, pageNumber]);
 
   return <canvas ref={canvasRef} />;
@@ -64,8 +68,8 @@ function PdfPageList({ pdf, ...props }: PdfViewerProps & { pdf: PDFDocumentProxy
 /** Draws the pages only: links and text selection need the phone's viewer. */
 export function createPdfJsViewer(fileStore: OpfsFileStore): PdfViewer {
   async function openPdf(path: string, password: string | null): Promise<PDFDocumentProxy> {
-    const [pdfJs, data] = await Promise.all([loadPdfJs(), fileStore.readFile(path)]);
-    return pdfJs.getDocument({ ...PDF_JS_OPTIONS, data, password: password ?? undefined }).promise;
+    const data = await fileStore.readFile(path);
+    return (await getPdfDocument({ data, password: password ?? undefined })).promise;
   }
 
   return function PdfJsViewer(props) {
@@ -74,8 +78,12 @@ export function createPdfJsViewer(fileStore: OpfsFileStore): PdfViewer {
 
     useEffect(() => {
       const opening = openPdf(props.path, props.password);
-      const settled = opening.then((openedPdf) => (setPdf(openedPdf), openedPdf), reportError);
-      return () => void settled.then((openedPdf) => openedPdf?.destroy());
+      opening.then(setPdf, reportError);
+      return () =>
+        void opening.then(
+          (openedPdf) => openedPdf.destroy(),
+          () => {},
+        );
     }, [props.path, props.password]);
 
     return pdf && <PdfPageList pdf={pdf} {...props} />;

@@ -5,6 +5,7 @@ import { createFakeEmbedder } from '../fakes/embedder';
 import { createFakeShareReceiver } from '../fakes/fileExchange';
 import { createFakeLanguageModel } from '../fakes/languageModel';
 import { createFakeModelSource } from '../fakes/modelSource';
+import { createPdfJsExtractor } from '../fakes/pdfJsExtractor';
 import { createFakePurchaseGateway } from '../fakes/purchaseGateway';
 import { createFakeSpeechRecognizer } from '../fakes/speechRecognizer';
 import { createFakeSpeechSynthesizer } from '../fakes/speechSynthesizer';
@@ -25,6 +26,7 @@ import { createMicrophoneRecorder } from './microphoneRecorder';
 import { createOffsetClock } from './offsetClock';
 import { createOpfsFileStore } from './opfsFileStore';
 import { createPdfJsViewer } from './PdfJsViewer';
+import { getPdfDocument } from './publicModules';
 import { createWasmSqlOpener } from './wasmSqlConnection';
 import { createWebAudioDecoder } from './webAudioDecoder';
 
@@ -47,7 +49,7 @@ export function createBrowserAdapters({ getValues }: Controls) {
     appLifecycle: createFakeAppLifecycle(),
     audioDecoder: createWebAudioDecoder(fileStore),
     audioPlayer: createAudioElementPlayer(fileStore),
-    audioRecorder: createMicrophoneRecorder(fileStore, () => getValues().microphone === 'denied'),
+    audioRecorder: createMicrophoneRecorder(fileStore, () => getValues().microphone),
     authenticator: createFakeAuthenticator(),
     clipboard: createFakeClipboard(),
     clock,
@@ -65,7 +67,7 @@ export function createBrowserAdapters({ getValues }: Controls) {
     modelSource: createFakeModelSource({ networkMonitor }),
     networkMonitor,
     openSqlConnection: createWasmSqlOpener(fileStore),
-    pdfTextExtractor: {} as Adapters['pdfTextExtractor'],
+    pdfTextExtractor: createPdfJsExtractor(fileStore, getPdfDocument),
     PdfViewer: createPdfJsViewer(fileStore),
     purchaseGateway: createFakePurchaseGateway({ clock, keyValueStore }),
     shareReceiver: createFakeShareReceiver(),

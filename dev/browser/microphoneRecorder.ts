@@ -1,9 +1,12 @@
-import { createWavHeader } from './wavHeader';
+import { createWavHeader } from '../../src/core/recordings/audio/wavFile';
+import { toSampleCount } from '../../src/core/speech/pcm';
 import { PCM_SAMPLE_RATE_HZ } from '../../src/ports/AudioDecoder';
 import type { AudioRecorder, RecorderSession, RecorderStatus } from '../../src/ports/AudioRecorder';
+import type { ControlValues } from '../controls';
 import type { OpfsFileStore } from './opfsFileStore';
 import { convertToInt16 } from './webAudioDecoder';
 
+const CAPTURE_DIRECTORY = 'captures';
 const SAVE_INTERVAL_MS = 1000;
 
 // Posts 64 ms of samples at a time.
@@ -18,7 +21,8 @@ const WORKLET_SOURCE = `registerProcessor('capture', class extends AudioWorkletP
 
 /** Resolves with a function that releases the microphone. */
 async function openMicrophone(onSamples: (samples: Float32Array) => void): Promise<() => Promise<void>> {
-  const stream = await navigator.mediaDevices.getUserMedia({ audio: { channelCount: 1 } });
+  const audio = { channelCount: 1, echoCancellation: false, noiseSuppression: false };
+  const stream = await navigator.mediaDevices.getUserMedia({ audio });
   const context = new AudioContext({ sampleRate: PCM_SAMPLE_RATE_HZ });
   await context.audioWorklet.addModule(`data:text/javascript,${encodeURIComponent(WORKLET_SOURCE)}`);
   const captureNode = new AudioWorkletNode(context, 'capture', { numberOfOutputs: 0 });
@@ -35,8 +39,8 @@ function computeLevelDb(samples: Float32Array): number {
   return Math.max(10 * Math.log10(meanSquare), -160);
 }
 
-async function openRecorderSession(fileStore: OpfsFileStore) {
-  const path = `capture/${crypto.randomUUID()}.wav`;
+async function openRecorderSession(fileStore: OpfsFileStore, isMuted: () => boolean) {
+  const path = `${CAPTURE_DIRECTORY}/${crypto.randomUUID()}.wav`;
   const status: RecorderStatus = { state: 'paused', durationMs: 0, levelDb: -160 };
   let pcm = new Blob();
   let savedDurationMs = 0;
@@ -55,7 +59,9 @@ async function openRecorderSession(fileStore: OpfsFileStore) {
     if (status.durationMs - savedDurationMs >= SAVE_INTERVAL_MS) void saveFile();
   }
 
-  const closeMicrophone = await openMicrophone(appendSamples);
+  const closeMicrophone = await openMicrophone((samples) =>
+    appendSamples(isMuted() ? samples.fill(0) : samples),
+  );
   await saveFile();
   const session: RecorderSession = {
     path,
@@ -72,10 +78,16 @@ async function openRecorderSession(fileStore: OpfsFileStore) {
 }
 
 /** Records the browser's microphone as 16 kHz mono WAV. */
-export function createMicrophoneRecorder(fileStore: OpfsFileStore, isDenied: () => boolean) {
+export function createMicrophoneRecorder(
+  fileStore: OpfsFileStore,
+  getMode: () => ControlValues['microphone'],
+) {
+  const isDenied = () => getMode() === 'denied';
+  const isMuted = () => getMode() === 'muted';
   let session: Awaited<ReturnType<typeof openRecorderSession>> | undefined;
 
   const recorder: AudioRecorder = {
+    captureDirectory: CAPTURE_DIRECTORY,
     async getPermission() {
       if (isDenied()) return 'denied';
       const { state } = await navigator.permissions.query({ name: 'microphone' });
@@ -88,15 +100,17 @@ export function createMicrophoneRecorder(fileStore: OpfsFileStore, isDenied: () 
       stream?.getTracks().forEach((track) => track.stop());
       return stream ? 'granted' : 'denied';
     },
-    prepareSession: async () => (session = await openRecorderSession(fileStore)),
+    prepareSession: async () => (session = await openRecorderSession(fileStore, isMuted)),
   };
 
   return {
     ...recorder,
     /** Pauses the recording as an incoming call does. */
-    interrupt: async () => session?.pause(),
+    async interrupt(): Promise<void> {
+      if (session?.getStatus().state === 'recording') await session.pause();
+    },
     appendSilence(durationMs: number): void {
-      session?.appendSamples(new Float32Array((durationMs * PCM_SAMPLE_RATE_HZ) / 1000));
+      session?.appendSamples(new Float32Array(toSampleCount(durationMs)));
     },
   };
 }

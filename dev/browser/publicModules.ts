@@ -11,16 +11,15 @@ export async function loadSqlite(): Promise<SqliteModule.Sqlite3Static> {
   return initSqlite();
 }
 
-export async function loadPdfJs(): Promise<typeof PdfJsModule> {
+export async function getPdfDocument(source: { data: Uint8Array | ArrayBuffer; password?: string }) {
   const pdfJs = await importPublicModule<typeof PdfJsModule>('/pdfjs/legacy/build/pdf.min.mjs');
   pdfJs.GlobalWorkerOptions.workerSrc = '/pdfjs/legacy/build/pdf.worker.min.mjs';
-  return pdfJs;
+  return pdfJs.getDocument({
+    ...source,
+    cMapUrl: '/pdfjs/cmaps/',
+    standardFontDataUrl: '/pdfjs/standard_fonts/',
+    wasmUrl: '/pdfjs/wasm/',
+    isEvalSupported: false,
+    verbosity: pdfJs.VerbosityLevel.ERRORS,
+  });
 }
-
-export const PDF_JS_OPTIONS = {
-  cMapUrl: '/pdfjs/cmaps/',
-  standardFontDataUrl: '/pdfjs/standard_fonts/',
-  wasmUrl: '/pdfjs/wasm/',
-  // Errors only.
-  verbosity: 0,
-};

@@ -1,5 +1,6 @@
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 
+import { toSampleCount } from '../../src/core/speech/pcm';
 import { AudioDecodeError, PCM_SAMPLE_RATE_HZ, type AudioDecoder } from '../../src/ports/AudioDecoder';
 import type { OpfsFileStore } from './opfsFileStore';
 
@@ -40,7 +41,7 @@ export function createWebAudioDecoder(fileStore: OpfsFileStore): AudioDecoder {
   return {
     async decode(path, { startMs, signal, onChunk }) {
       const samples = await decodeFile(path);
-      const startIndex = Math.round((startMs * PCM_SAMPLE_RATE_HZ) / 1000);
+      const startIndex = toSampleCount(startMs);
       for (let index = startIndex; index < samples.length && !signal.aborted; index += PCM_SAMPLE_RATE_HZ) {
         await onChunk(convertToInt16(samples.subarray(index, index + PCM_SAMPLE_RATE_HZ)));
       }

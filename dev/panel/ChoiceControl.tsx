@@ -9,7 +9,7 @@ const CHOICES: { [Name in ChoiceName]: { label: string; options: Record<ControlV
   lifecycle: { label: 'App', options: { active: 'Foreground', background: 'Background' } },
   battery: { label: 'Battery', options: { normal: 'Normal', low: 'Low' } },
   storage: { label: 'Storage', options: { free: '43 GB', low: 'Low', full: 'Full' } },
-  microphone: { label: 'Microphone', options: { granted: 'Allowed', denied: 'Denied' } },
+  microphone: { label: 'Microphone', options: { granted: 'Allowed', muted: 'Muted', denied: 'Denied' } },
   authentication: {
     label: 'Unlock',
     options: { success: 'Accept', cancelled: 'Cancel', unavailable: 'No lock' },
@@ -20,7 +20,7 @@ const CHOICES: { [Name in ChoiceName]: { label: string; options: Record<ControlV
     options: { none: 'Normal', stall: 'Stall', drop: 'Drop', corrupt: 'Corrupt' },
   },
   store: {
-    label: 'Store',
+    label: 'Purchase',
     options: {
       grant: 'Grant',
       defer: 'Defer',

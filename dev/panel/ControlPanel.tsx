@@ -4,7 +4,7 @@ import { ChoiceControl } from './ChoiceControl';
 import { ClockControl } from './ClockControl';
 import { ShareControls } from './ShareControls';
 import { StandInList } from './StandInList';
-import { StoreActions } from './StoreActions';
+import { StoreControls } from './StoreControls';
 
 const TEN_MINUTES_MS = 600_000;
 
@@ -38,6 +38,7 @@ export function ControlPanel({ preview, reload }: { preview: PreviewHandle; relo
         <section>
           <h2>Phone</h2>
           <ChoiceControl controls={controls} name="network" />
+          <ChoiceControl controls={controls} name="download" />
           <ChoiceControl controls={controls} name="lifecycle" />
           <ChoiceControl controls={controls} name="battery" />
           <ChoiceControl controls={controls} name="storage" />
@@ -56,12 +57,8 @@ export function ControlPanel({ preview, reload }: { preview: PreviewHandle; relo
             />
           </div>
         </section>
-        <section>
-          <h2>Models and purchases</h2>
-          <ChoiceControl controls={controls} name="download" />
-          <ChoiceControl controls={controls} name="store" />
-        </section>
-        <StoreActions preview={preview} />
+
+        <StoreControls preview={preview} />
       </div>
       <div className="column">
         <ShareControls preview={preview} />

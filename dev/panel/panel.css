@@ -28,16 +28,22 @@
 
   aside {
     display: flex;
-    flex: 0 1 732px;
+    flex: 0 1 750px;
+    max-height: 100%;
+    overflow-y: auto;
     flex-wrap: wrap;
     gap: 12px;
   }
 
   .column {
     display: grid;
-    flex: 0 0 360px;
+    flex: 0 0 390px;
     align-content: start;
     gap: 12px;
+
+    & + .column {
+      flex-basis: 330px;
+    }
   }
 
   section {

@@ -5,7 +5,7 @@ export const SAMPLE_FILES = {
   lecture: { url: '/samples/lecture/lecture.wav', name: 'Lecture 7: Memory and sleep.wav' },
   paper: { url: '/samples/documents/paper.pdf', name: 'Spacing effects in learning.pdf' },
   reader: { url: '/samples/documents/reader.pdf', name: 'Course reader, part two.pdf' },
-  whiteboard: { url: '/samples/documents/whiteboard.png', name: 'Whiteboard, study design.png' },
+  whiteboard: { url: '/samples/documents/whiteboard.jpg', name: 'Whiteboard, study design.jpg' },
 };
 
 export type SampleFileId = keyof typeof SAMPLE_FILES;

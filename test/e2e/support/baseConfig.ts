@@ -39,6 +39,7 @@ export const baseConfig = defineConfig({
       args: [
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
+        `--use-file-for-fake-audio-capture=${join(PROJECT_DIRECTORY, 'dev/samples/lecture/lecture.wav')}`,
         '--autoplay-policy=no-user-gesture-required',
         '--disable-background-networking',
         '--disable-gpu',

@@ -1,11 +1,13 @@
 import type { PreviewHandle } from '../previewHandle';
 import { ActionButton } from './ActionButton';
+import { ChoiceControl } from './ChoiceControl';
 
-export function StoreActions({ preview }: { preview: PreviewHandle }) {
+export function StoreControls({ preview }: { preview: PreviewHandle }) {
   const store = preview.adapters.purchaseGateway;
   return (
     <section>
-      <h2>Store account</h2>
+      <h2>App store</h2>
+      <ChoiceControl controls={preview.controls} name="store" />
       <div className="actions">
         <ActionButton label="Approve deferred" onPress={store.approvePendingPurchases} />
         <ActionButton label="Refund all" onPress={store.refundPurchases} />

@@ -12,6 +12,8 @@ export interface RecorderStatus {
 export interface RecorderSession {
   /** The `FileStore` path that receives the audio. The file is decodable if the process is killed. */
   path: string;
+  /** True if the session was asked to continue in the background and the system does not allow it. */
+  isBackgroundDenied?: boolean;
   /** Starts or resumes capturing. */
   record(): Promise<void>;
   pause(): Promise<void>;

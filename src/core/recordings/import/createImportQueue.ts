@@ -63,7 +63,7 @@ export function createImportQueue(context: CoreContext, onImported: (recordingId
       if (job.signal.aborted) return fail('import_cancelled');
       if (isStorageFullError(error)) return fail('insufficient_storage');
       adapters.errorReporter.report(error, 'import a recording');
-      return fail('unsupported_audio');
+      return fail('unsupported_file');
     }
   }
 

@@ -68,8 +68,10 @@ export function createPreparationQueue(context: CoreContext) {
       );
       worker.wake();
     },
+    /** Call after the recording's row is deleted. */
     abortJob(recordingId: string): void {
       if (activeJob?.recordingId === recordingId) activeJob.controller.abort();
+      if (recordingId in store.get(failuresAtom)) retry();
     },
   };
 }

@@ -37,6 +37,7 @@ export function createRecorder(context: CoreContext, onSaved: () => void) {
   }
 
   async function startCapture(title: string): Promise<StartResult> {
+    store.set(autoStopAtom, null);
     const outcome = await openCapture(context, title);
     if (!outcome.ok) return outcome;
     const capture = outcome.value;
@@ -47,7 +48,6 @@ export function createRecorder(context: CoreContext, onSaved: () => void) {
     });
     activeCapture = { ...capture, monitor };
     store.set(levelsAtom, []);
-    store.set(autoStopAtom, null);
     store.set(stateAtom, {
       recordingId: capture.recordingId,
       title,
@@ -55,6 +55,7 @@ export function createRecorder(context: CoreContext, onSaved: () => void) {
       durationMs: 0,
       bookmarkCount: 0,
       isInputSilent: false,
+      isBackgroundDenied: capture.session.isBackgroundDenied ?? false,
       remainingStorageMinutes: getLowStorageMinutes(capture.remainingStorageMs),
     });
     return succeed(capture.recordingId);
@@ -83,12 +84,15 @@ export function createRecorder(context: CoreContext, onSaved: () => void) {
       onSaved();
       return succeed(capture.id);
     } finally {
-      store.set(stateAtom, null);
+      store.set(stateAtom, (state) => (state?.recordingId === capture.id ? null : state));
     }
   }
 
   // The row stays `capturing`, so the next session recovers the recording.
-  tasks.onShutdown(endCapture);
+  tasks.onShutdown(async () => {
+    await pendingStart;
+    await endCapture();
+  });
 
   return {
     stateAtom,

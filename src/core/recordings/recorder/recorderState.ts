@@ -11,6 +11,8 @@ export interface RecorderState {
   bookmarkCount: number;
   /** The microphone has delivered only zeros for several seconds. */
   isInputSilent: boolean;
+  /** Android without the notification permission: capture pauses while the app is in the background. */
+  isBackgroundDenied: boolean;
   /** The whole minutes that still fit in storage, or null while there is plenty. */
   remainingStorageMinutes: number | null;
 }

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ImportOrigin } from '../../../core/recordings/import/importFile';
+import type { ExternalFile } from '../../../ports/FileStore';
+import { useAdapters, useServices } from '../../../state/services';
+import { useAction } from '../../../state/useAction';
+import { announce } from '../../../ui/announce';
+
+/** Returns the actions that pick files and import them. The list shows their progress and failures. */
+export function useImportRecordings() {
+  const { t } = useTranslation();
+  const { filePicker } = useAdapters();
+  const { recordings } = useServices();
+
+  const { run } = useAction(async (pickFiles: () => Promise<ExternalFile[]>, origin: ImportOrigin) => {
+    const results = await recordings.importFiles(await pickFiles(), origin);
+    const count = results.filter((result) => result.ok).length;
+    if (count > 0) announce(t('recordings.imports.imported', { count }));
+  });
+
+  return {
+    importAudio: () => run(() => filePicker.pickFiles(['audio'], { allowsMultiple: true }), 'imported_audio'),
+    importVideoFiles: () =>
+      run(() => filePicker.pickFiles(['video'], { allowsMultiple: true }), 'imported_video'),
+    importLibraryVideos: () => run(() => filePicker.pickFromPhotoLibrary('video'), 'imported_video'),
+  };
+}

@@ -74,6 +74,21 @@ test('keeps the transcript of a long recording that a free user cannot transcrib
   expect(await getStatusWhenIdle()).toBe('done');
 });
 
+test('finishes an admitted job after Pro has ended', async () => {
+  const { adapters, services, enqueue, buyPro, getStatusWhenIdle } = await createRecording({
+    durationMs: 660_000,
+  });
+  await buyPro();
+  adapters.appLifecycle.setState('background');
+  await enqueue();
+  adapters.purchaseGateway.refundPurchases();
+  await services.billing.restorePurchases();
+
+  adapters.appLifecycle.setState('active');
+
+  expect(await getStatusWhenIdle()).toBe('done');
+});
+
 describe('while the audio is being prepared', () => {
   test('the job waits', async () => {
     const { enqueue, getStatusWhenIdle } = await createRecording({ audioStatus: 'preparing' });

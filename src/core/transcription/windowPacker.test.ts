@@ -86,10 +86,10 @@ test('cuts speech without a pause at its quietest frame', () => {
 });
 
 test('does not take a block boundary for a pause', () => {
-  const spans = createSpans([
-    [0, 25_000],
-    [0, 10_000],
-  ]);
+  const spans = [
+    { startMs: 0, endMs: 25_000, samples: createSound(25_000) },
+    { startMs: 25_000, endMs: 35_000, samples: createSound(10_000) },
+  ];
 
   expect(packSpans(spans)[0].endMs).toBe(29_950);
 });

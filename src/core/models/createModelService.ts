@@ -1,13 +1,15 @@
 import { atom, type Atom } from 'jotai/vanilla';
 
 import type { CoreContext } from '../runtime/CoreContext';
-import { fail, succeed, type Outcome } from '../runtime/outcome';
-import { hasStorageFor } from '../runtime/storageReserve';
+import { fail, succeed, type Failure } from '../runtime/outcome';
+import { getAvailableBytes } from '../runtime/storageReserve';
 import { createDownloadQueue } from './downloadQueue';
 import { createModelAssetStore, type ModelAsset } from './modelAssetStore';
 import { listModelSets, selectModels, type ModelId, type ModelSetId } from './modelCatalog';
 import { getManifestEntry, getModelPath, parseManifest } from './modelManifest';
 import { describeModelSet, listUsableSets, sumRemainingBytes } from './modelSetState';
+
+type DownloadOutcome = { ok: true } | (Failure<'insufficient_storage'> & { missingBytes: number });
 
 export type ModelService = ReturnType<typeof createModelService>;
 
@@ -57,15 +59,14 @@ export function createModelService(context: CoreContext) {
   async function downloadSets(
     setIds: readonly ModelSetId[],
     allowsCellular: boolean,
-  ): Promise<Outcome<undefined, 'insufficient_storage'>> {
+  ): Promise<DownloadOutcome> {
     const missingAssets = listMissingAssets(setIds);
     if (missingAssets.length === 0) return succeed();
     const queuedAssets = store
       .get(assetStore.assetsAtom)
       .filter((asset) => asset.status === 'downloading' || missingAssets.includes(asset));
-    if (!(await hasStorageFor(adapters.fileStore, sumRemainingBytes(queuedAssets)))) {
-      return fail('insufficient_storage');
-    }
+    const missingBytes = sumRemainingBytes(queuedAssets) - (await getAvailableBytes(adapters.fileStore));
+    if (missingBytes > 0) return { ...fail('insufficient_storage'), missingBytes };
     await assetStore.markDownloading(missingAssets, allowsCellular);
     queue.resume();
     return succeed();

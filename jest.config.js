@@ -18,6 +18,7 @@ const transformedPackages = [
   'kysely',
   'lucide-react-native',
   'marked',
+  'mediabunny',
   'whisper.rn',
   'llama.rn',
 ];
@@ -52,7 +53,10 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
-  setupFiles: ['<rootDir>/test/support/setUpUiLibraries.js'],
+  setupFiles: [
+    '<rootDir>/test/support/setUpUiLibraries.js',
+    '<rootDir>/test/support/loadTextDecoderAsOnPhone.js',
+  ],
   setupFilesAfterEnv: [
     ...sharedOptions.setupFilesAfterEnv,
     '<rootDir>/test/support/configureTestingLibrary.ts',

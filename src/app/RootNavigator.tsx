@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useStore } from 'jotai';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
 import { CategoriesScreen } from '../screens/knowledge/CategoriesScreen';
@@ -22,6 +22,7 @@ import { TranslationHistoryScreen } from '../screens/translate/TranslationHistor
 import { usePreferences } from '../state/preferences';
 import type { RootRoutes } from '../state/routes';
 import { useTheme } from '../ui/theme';
+import { ShareRouter } from './ShareRouter';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -36,10 +37,11 @@ function useNavigationTheme() {
 
 export function RootNavigator() {
   const theme = useNavigationTheme();
+  const [isReady, setIsReady] = useState(false);
   const isWelcomeComplete = useStore().get(usePreferences().isWelcomeCompleteAtom);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onReady={() => setIsReady(true)}>
       <Stack.Navigator
         initialRouteName={isWelcomeComplete ? 'Tabs' : 'Welcome'}
         screenOptions={{ headerShown: false }}
@@ -69,6 +71,7 @@ export function RootNavigator() {
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      {isReady && <ShareRouter />}
     </NavigationContainer>
   );
 }

@@ -25,8 +25,8 @@ export async function createServices(context: CoreContext) {
   const knowledge = createKnowledgeService(context, { models, inference, search });
   const recordings = createRecordingService(context, { knowledge });
   const playback = createPlaybackService(context, { recordings });
-  const transcripts = createTranscriptService(context, { knowledge, recordings });
-  const transcription = createTranscriptionService(context, { billing, models, inference, recordings });
+  const transcripts = createTranscriptService(context, { knowledge });
+  const transcription = createTranscriptionService(context, { billing, models, inference });
   const highlights = createHighlightService(context, { models, inference });
   const chat = createChatService(context, { billing, models, inference, search, knowledge });
   const translation = createTranslationService(context, { billing, models, inference, recordings });

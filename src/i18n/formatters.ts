@@ -37,7 +37,8 @@ export function createFormatters(t: TFunction, locale: string, getNow: () => num
   return {
     formatDuration,
     formatNumber: (value: number) => numberFormat.format(value),
-    formatPercent: (fraction: number) => percentFormat.format(Math.floor(fraction * 100) / 100),
+    /** Shows 100% only for a fraction of 1. */
+    formatPercent: (fraction: number) => percentFormat.format(fraction < 1 ? Math.min(fraction, 0.99) : 1),
     formatTimeOfDay: (time: number) => timeFormat.format(time),
     formatDate: (time: number) => dateFormat.format(time),
     /** `Today`, `Yesterday`, a weekday within the last week, otherwise the date. */

@@ -3,7 +3,6 @@ import { createExpoIapGateway } from './expoIapGateway';
 const PRODUCTS = {
   passProductIds: { month: ['month.1', 'month.2'], year: ['year.1'] },
   lifetimeProductIds: ['lifetime'],
-  lastPaidBuildNumber: null,
 };
 
 const createPurchase = (fields) => ({

@@ -49,7 +49,7 @@ export function createExpoIapGateway(
     const transactions = toTransactions([
       ...new Map(purchases.map((purchase) => [purchase.id, purchase])).values(),
     ]);
-    if (products.lastPaidBuildNumber === null) return transactions;
+    if (products.lastPaidBuildNumber === undefined) return transactions;
     const paidApp = toPaidAppTransaction(products.lastPaidBuildNumber, await iap.getAppTransactionIOS());
     return paidApp ? [...transactions, paidApp] : transactions;
   }

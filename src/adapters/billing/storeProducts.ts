@@ -6,8 +6,8 @@ export interface StoreProducts {
   /** Google Play sells a product once until it is consumed, so each duration has interchangeable ids. */
   passProductIds: Record<PassDuration, string[]>;
   lifetimeProductIds: string[];
-  /** The `CFBundleVersion` of the last iOS release that was a paid app, or null if none was. */
-  lastPaidBuildNumber: string | null;
+  /** The `CFBundleVersion` of the last iOS release that was a paid app, if one was. */
+  lastPaidBuildNumber?: string;
 }
 
 export const PASS_DURATIONS = ['month', 'year'] as const;

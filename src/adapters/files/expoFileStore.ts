@@ -11,9 +11,12 @@ const getDirectory = (path: string) => new Directory(Paths.document, path);
 
 /** Copying and moving need the parent directory to exist. */
 function prepareDestination(path: string): File {
-  const file = getFile(path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
+  createParentDirectory(path);
+  return getFile(path);
+}
+
+export function createParentDirectory(path: string): void {
+  getFile(path).parentDirectory.create({ intermediates: true, idempotent: true });
 }
 
 function listFiles(path: string): string[] {

@@ -1,0 +1,37 @@
+import { useAtom } from 'jotai';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { ShareDestination } from '../core/sharing/createShareInbox';
+import { useAppNavigation } from '../state/routes';
+import { useServices } from '../state/services';
+import { useShowFailure } from '../state/useAction';
+
+/** Opens what another app shared. Render it once the navigator is ready. */
+export function ShareRouter() {
+  const navigation = useAppNavigation();
+  const showFailure = useShowFailure();
+  const [destination, setDestination] = useAtom(useServices().shareInbox.destinationAtom);
+
+  const openDestination = useEffectEvent((target: ShareDestination) => {
+    switch (target.kind) {
+      case 'recording':
+        return navigation.navigate('Workspace', { recordingId: target.recordingId });
+      case 'source':
+        return navigation.navigate('SourceDetail', { sourceId: target.sourceId });
+      case 'recordingList':
+        return navigation.navigate('Tabs', { screen: 'Recordings' }, { pop: true });
+      case 'sourceList':
+        return navigation.navigate('Tabs', { screen: 'Knowledge' }, { pop: true });
+      case 'failure':
+        return showFailure(target.code);
+    }
+  });
+
+  useEffect(() => {
+    if (destination === null) return;
+    setDestination(null);
+    openDestination(destination);
+  }, [destination, setDestination]);
+
+  return null;
+}

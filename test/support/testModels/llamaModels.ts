@@ -36,6 +36,14 @@ function createTensors(shapes: Record<string, number[]>): Tensor[] {
   }));
 }
 
+/** Only printable ASCII gets a non-zero logit, so unconstrained output is valid text that never ends. */
+function createOutputTensor(width: number): Tensor {
+  const getRandomWeight = createRandomWeights(0.2);
+  const isPrintable = TOKENS.map(({ text }) => /^<0x(?!7F)[2-7].>$/.test(text));
+  const getValue = (index: number) => (isPrintable[Math.floor(index / width)] ? getRandomWeight() : 0);
+  return { name: 'output.weight', shape: [width, TOKENS.length], getValue };
+}
+
 /** A one-layer Qwen3 with one token per byte. `width` is also the length of its embeddings. */
 export function createQwenModel(width: number): Buffer {
   const metadata: MetadataEntry[] = [
@@ -59,7 +67,6 @@ export function createQwenModel(width: number): Buffer {
   const tensors = createTensors({
     'token_embd.weight': [width, TOKENS.length],
     'output_norm.weight': [width],
-    'output.weight': [width, TOKENS.length],
     'blk.0.attn_norm.weight': [width],
     'blk.0.attn_q.weight': [width, width],
     'blk.0.attn_k.weight': [width, width],
@@ -72,7 +79,7 @@ export function createQwenModel(width: number): Buffer {
     'blk.0.ffn_up.weight': [width, FEED_FORWARD_WIDTH],
     'blk.0.ffn_down.weight': [FEED_FORWARD_WIDTH, width],
   });
-  return encodeGguf(metadata, tensors);
+  return encodeGguf(metadata, [...tensors, createOutputTensor(width)]);
 }
 
 /** An image projector for the model of `LANGUAGE_MODEL_WIDTH`, in the Gemma 3 layout, which is the smallest. */

@@ -1,1 +1,8 @@
-export type TranscriptTables = Record<never, never>;
+export interface TranscriptTables {
+  /** Text that was typed in the editor and not saved yet. */
+  paragraphDrafts: {
+    paragraphId: string;
+    recordingId: string;
+    text: string;
+  };
+}

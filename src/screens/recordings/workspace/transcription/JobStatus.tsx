@@ -1,0 +1,88 @@
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { TranscriptionJob } from '../../../../core/transcription/TranscriptionService';
+import { useServices } from '../../../../state/services';
+import { useAction } from '../../../../state/useAction';
+import { useFormatters } from '../../../../state/useFormatters';
+import { Button } from '../../../../ui/Button';
+import { ConfirmSheet } from '../../../../ui/ConfirmSheet';
+import { Notice } from '../../../../ui/Notice';
+import { spacing } from '../../../../ui/tokens';
+import { ProgressCard } from '../ProgressCard';
+import { useTranscribe } from './useTranscribe';
+
+interface JobStatusProps {
+  recordingId: string;
+  durationMs: number;
+  job: TranscriptionJob;
+}
+
+/** A queued, running or failed transcription. */
+export function JobStatus({ recordingId, durationMs, job }: JobStatusProps) {
+  const { t } = useTranslation();
+  const { transcription } = useServices();
+  const { formatPercent, formatTimeLeft } = useFormatters();
+  const runningProgress = useAtomValue(transcription.progressAtom);
+  const progress = runningProgress?.recordingId === recordingId ? runningProgress : null;
+  const retry = useTranscribe(recordingId);
+  const cancel = useAction(() => transcription.cancel(recordingId));
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const requestCancel = job.resumeOffsetMs > 0 ? () => setIsConfirmingCancel(true) : () => cancel.run();
+  const timeLeft = progress?.remainingMs == null ? undefined : formatTimeLeft(progress.remainingMs);
+
+  return (
+    <>
+      {job.failureCode ? (
+        <View style={styles.failure}>
+          <Notice
+            tone="danger"
+            title={t('workspace.job.failedTitle')}
+            message={t(`failures.${job.failureCode}`)}
+          />
+          <View style={styles.buttons}>
+            <Button
+              size="compact"
+              label={t('common.retry')}
+              loading={retry.isPending}
+              onPress={() => retry.run()}
+            />
+            <Button
+              size="compact"
+              variant="neutral"
+              label={t('workspace.job.cancel')}
+              onPress={requestCancel}
+            />
+          </View>
+        </View>
+      ) : (
+        <ProgressCard
+          title={
+            progress
+              ? t('workspace.job.running', { percent: formatPercent(progress.fraction) })
+              : t('workspace.job.queued')
+          }
+          detail={timeLeft}
+          progress={progress?.fraction ?? job.resumeOffsetMs / durationMs}
+          cancelLabel={t('workspace.job.cancel')}
+          onCancel={requestCancel}
+        />
+      )}
+      <ConfirmSheet
+        visible={isConfirmingCancel}
+        onClose={() => setIsConfirmingCancel(false)}
+        title={t('workspace.job.cancelTitle')}
+        message={t('workspace.job.cancelMessage')}
+        cancelLabel={t('workspace.job.keep')}
+        actions={[{ label: t('common.discard'), destructive: true, onPress: cancel.run }]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { gap: spacing.xs, marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SPEECH_LANGUAGES } from '../../../../core/speech/speechLanguages';
+import { ListRow } from '../../../../ui/ListRow';
+import { OptionSheet } from '../../../../ui/OptionSheet';
+
+const LANGUAGE_OPTIONS = SPEECH_LANGUAGES.map(({ code, nativeName, englishName }) => ({
+  value: code,
+  label: nativeName,
+  description: englishName === nativeName ? undefined : englishName,
+}));
+
+export function LanguageRow({
+  language,
+  onChange,
+}: {
+  language: string;
+  onChange: (language: string) => void;
+}) {
+  const { t, i18n } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isInterfaceLanguage = ({ value }: { value: string }) => value.split('-')[0] === i18n.resolvedLanguage;
+  const options = [
+    {
+      value: 'auto',
+      label: t('workspace.transcribe.autoLanguage'),
+      description: t('workspace.transcribe.autoLanguageDescription'),
+    },
+    {
+      value: 'mixed',
+      label: t('workspace.transcribe.mixedLanguages'),
+      description: t('workspace.transcribe.mixedLanguagesDescription'),
+    },
+    ...LANGUAGE_OPTIONS.filter(isInterfaceLanguage),
+    ...LANGUAGE_OPTIONS.filter((option) => !isInterfaceLanguage(option)),
+  ];
+
+  return (
+    <>
+      <ListRow
+        chevron
+        title={t('workspace.transcribe.language')}
+        value={options.find((option) => option.value === language)?.label}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <OptionSheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t('workspace.transcribe.languageTitle')}
+        options={options}
+        selectedValue={language}
+        onSelect={onChange}
+        search={{
+          label: t('workspace.transcribe.searchLanguages'),
+          emptyMessage: t('workspace.transcribe.noLanguageFound'),
+        }}
+      />
+    </>
+  );
+}

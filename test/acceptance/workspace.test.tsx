@@ -1,0 +1,51 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderWorkspace } from '../support/workspace';
+
+async function typeEdit() {
+  const app = await renderWorkspace();
+  await app.pressButton('Edit transcript');
+  await fireEvent.changeText(screen.getByLabelText('Paragraph at 0:00'), 'Changed.');
+  return app;
+}
+
+test('closing the editor with unsaved changes asks first', async () => {
+  const { pressButton } = await typeEdit();
+
+  await pressButton('Stop editing');
+
+  expect(await screen.findByRole('heading', { name: 'Save your changes?' })).toBeOnTheScreen();
+});
+
+test('a refused save keeps the typed text', async () => {
+  const { pressButton } = await typeEdit();
+  const longText = 'a'.repeat(5_001);
+  await fireEvent.changeText(screen.getByLabelText('Paragraph at 0:00'), longText);
+
+  await pressButton('Save');
+  await screen.findByText(/longer than 5,000 characters/);
+
+  expect(screen.getByLabelText('Paragraph at 0:00')).toHaveDisplayValue(longText);
+});
+
+test('a screen reader adjusts the position by ten seconds', async () => {
+  const { adapters, waitUntilIdle } = await renderWorkspace();
+
+  await fireEvent(screen.getByLabelText('Playback position'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await waitUntilIdle();
+
+  expect(adapters.audioPlayer.getState().positionMs).toBe(10_000);
+});
+
+test('leaving the workspace pauses playback', async () => {
+  const { adapters, pressButton, waitUntilIdle } = await renderWorkspace();
+  await pressButton('Play');
+  await screen.findByRole('button', { name: 'Pause' });
+
+  await pressButton('Back');
+  await waitUntilIdle();
+
+  expect(adapters.audioPlayer.getState().isPlaying).toBe(false);
+});

@@ -1,6 +1,7 @@
-// SKELETON: the owner replaces this file.
 import type { CompletionRequest } from '../../../src/ports/LanguageModel';
 
-export function readImageText(_request: CompletionRequest): string | null {
-  return null;
+/** The stand-in cannot see the image, and says so. */
+export function readImageText({ messages }: CompletionRequest): string | null {
+  if (!messages.some((message) => message.imagePath)) return null;
+  return '[Stand-in] No vision model is loaded. On a phone, the text of the image appears here.';
 }

@@ -1,5 +1,6 @@
 import type { ModelService } from '../models/createModelService';
 import type { InferenceScheduler } from '../models/InferenceScheduler';
+import { isAbortError } from '../runtime/abort';
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed } from '../runtime/outcome';
 import type { SearchService } from '../search/createSearchService';
@@ -12,8 +13,10 @@ import type { KnowledgeContext } from './KnowledgeContext';
 import { saveRecordingSource, type RecordingSnapshot } from './saveRecordingSource';
 import { createSourceOrganization } from './sourceOrganization';
 import {
+  countSources,
   getSource,
   getSourceText,
+  isTooLongToEdit,
   listPageRangesWithoutText,
   listSources,
   listSourceSummaries,
@@ -38,7 +41,10 @@ export function createKnowledgeService(coreContext: CoreContext, { search, ...de
     async publishSource(sourceId) {
       changes.emit({ topic: 'sources', id: sourceId });
       changes.emit({ topic: 'categories' });
-      await search.indexSource(sourceId);
+      // The source is stored and its index job is durable, so a failure here must not look like a failed save.
+      await search.indexSource(sourceId).catch((error: unknown) => {
+        if (!isAbortError(error)) adapters.errorReporter.report(error, `index source ${sourceId}`);
+      });
     },
   };
   // Held in memory only, so that no password reaches the database or a backup.
@@ -60,6 +66,8 @@ export function createKnowledgeService(coreContext: CoreContext, { search, ...de
       listSources(db, filter, cursor),
     listSourceSummaries: (sourceIds: readonly string[]) => listSourceSummaries(db, sourceIds),
     listPageRangesWithoutText: (sourceId: string) => listPageRangesWithoutText(db, sourceId),
+    countSources: (filter: SourceFilter) => countSources(db, filter),
+    isTooLongToEdit: (sourceId: string) => isTooLongToEdit(db, sourceId),
     listTopics: (limit: number) => listTopics(db, limit),
 
     getDraft: (target: DraftTarget) => getDraft(db, target),

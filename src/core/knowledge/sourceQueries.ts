@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { ContentDatabase } from '../database/ContentDatabase';
 import type { BodyAnchor } from '../database/tables/knowledge';
+import { MAX_EDITABLE_BODY_LENGTH } from './limits';
 import { getNameKey } from './names';
 
 const PAGE_SIZE = 40;
@@ -143,4 +144,25 @@ export function listTopics(db: ContentDatabase, limit: number) {
     .orderBy(sql`rowid`, 'desc')
     .limit(limit)
     .execute();
+}
+
+export async function countSources(db: ContentDatabase, filter: SourceFilter): Promise<number> {
+  const query =
+    filter.kind === 'topic'
+      ? db.selectFrom('topics').select('sourceCount').where('topicKey', '=', getNameKey(filter.topic))
+      : db
+          .selectFrom('categories')
+          .select('sourceCount')
+          .where((eb) => (filter.kind === 'category' ? eb('id', '=', filter.categoryId) : eb.lit(true)));
+  return (await query.execute()).reduce((sum, { sourceCount }) => sum + sourceCount, 0);
+}
+
+export async function isTooLongToEdit(db: ContentDatabase, sourceId: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('sourceBodies')
+    .select('sourceId')
+    .where('sourceId', '=', sourceId)
+    .where(sql`length(body)`, '>', MAX_EDITABLE_BODY_LENGTH)
+    .executeTakeFirst();
+  return row !== undefined;
 }

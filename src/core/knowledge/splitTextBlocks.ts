@@ -1,8 +1,10 @@
 import type { BodyAnchor } from '../database/tables/knowledge';
 import { createYielder } from '../runtime/yielder';
+import { findBreakOffset } from '../text/findBreakOffset';
 import type { SourceText } from './sourceQueries';
 
-const MAX_BLOCK_LENGTH = 1_500;
+/** About one screen, so that scrolling to a block brings any passage in it into view. */
+const MAX_BLOCK_LENGTH = 700;
 
 /** One row of a virtualized reader: a line of the body, or part of a very long one. */
 export interface TextBlock {
@@ -19,8 +21,7 @@ function getBlockLength(excerpt: string): number {
   if (lineLength >= 0) return lineLength;
   if (excerpt.length < MAX_BLOCK_LENGTH) return excerpt.length;
   const sentenceEnd = Math.max(excerpt.lastIndexOf('. ') + 1, excerpt.lastIndexOf('。'));
-  const lastIndex = sentenceEnd > 0 ? sentenceEnd : excerpt.lastIndexOf(' ');
-  return lastIndex > 0 ? lastIndex + 1 : excerpt.replace(/\p{Cs}$/u, '').length;
+  return sentenceEnd > 0 ? sentenceEnd + 1 : findBreakOffset(excerpt, 0, excerpt.length - 1);
 }
 
 export async function splitTextBlocks({ body, anchors }: SourceText): Promise<TextBlock[]> {

@@ -11,6 +11,7 @@ import { MAX_BODY_LENGTH } from './limits';
 import { isWebUrl } from './links';
 import { deriveTitleFromBody, shortenTitle } from './names';
 import { findSourceIdByContentHash, getSource } from './sourceQueries';
+import { hasEditableBody } from './sourceRules';
 import { insertSource, replaceSourceContent, type SourceContent } from './sourceStore';
 import { extractTopics } from './topics/extractTopics';
 
@@ -119,7 +120,7 @@ export function createTextSourceOperations(context: KnowledgeContext) {
     ): Promise<Outcome<{ sourceId: string }, TextFailureCode | 'source_deleted'>> {
       const source = await getSource(db, sourceId);
       if (!source) return fail('source_deleted');
-      if (source.kind === 'pdf' || source.kind === 'recording') {
+      if (!hasEditableBody(source)) {
         throw new TypeError(`sourceId (${sourceId}) has kind ${source.kind}, whose body is not editable`);
       }
       const prepared = await prepareText(draft);

@@ -3,10 +3,12 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import type { DraftTarget } from '../../core/knowledge/drafts';
 import type { Source, SourceCursor, SourceFilter } from '../../core/knowledge/sourceQueries';
 import { splitTextBlocks } from '../../core/knowledge/splitTextBlocks';
-import { useServices } from '../services';
+import type { TextRange } from '../../core/text/TextRange';
+import { useAdapters, useServices } from '../services';
 
 const TOPIC_STRIP_LENGTH = 20;
-const SEARCH_RESULT_LIMIT = 30;
+const EXCERPT_LENGTH = 400;
+export const SEARCH_RESULT_LIMIT = 30;
 
 export function useCategories() {
   const { knowledge } = useServices();
@@ -111,4 +113,26 @@ export function useRelatedSources(sourceId: string) {
       return knowledge.listSourceSummaries(relatedSources.map((related) => related.sourceId));
     },
   });
+}
+
+export function useSourceCount(filter: SourceFilter) {
+  const { knowledge } = useServices();
+  return useQuery({ queryKey: ['sources', 'count', filter], queryFn: () => knowledge.countSources(filter) });
+}
+
+/** The body from the start of `range`, on one line. */
+export function useExcerpt(sourceId: string, { start }: TextRange) {
+  const { knowledge } = useServices();
+  return useQuery({
+    queryKey: ['excerpt', sourceId, start],
+    async queryFn() {
+      const body = (await knowledge.getSourceText(sourceId))?.body ?? '';
+      return body.slice(start, start + EXCERPT_LENGTH).replaceAll('\n', ' ');
+    },
+  });
+}
+
+export function useFileUri(filePath: string) {
+  const { fileStore } = useAdapters();
+  return useQuery({ queryKey: ['fileUri', filePath], queryFn: () => fileStore.getUri(filePath) });
 }

@@ -12,6 +12,7 @@ import {
   discardImportFiles,
   failImport,
   FINISHED_STATUSES,
+  listImports,
   selectImports,
   type SourceImport,
 } from './importStore';
@@ -20,10 +21,10 @@ import { processImport } from './processImport';
 /** A file that exhausts the native heap kills the process, and would do so again at every launch. */
 const MAX_ATTEMPT_COUNT = 5;
 
-export interface ImportProgress {
+interface ImportProgress {
   importId: string;
-  pageNumber: number;
-  pageCount: number;
+  /** The PDF page that is being read. */
+  page: { pageNumber: number; pageCount: number } | null;
 }
 
 /** `pdfPasswords` is keyed by import id, which is also the id of the source that the import creates. */
@@ -35,6 +36,7 @@ export function createImportQueue(context: KnowledgeContext, pdfPasswords: Map<s
 
   async function attemptImport(job: SourceImport, controller: AbortController): Promise<boolean> {
     runningJob = { importId: job.id, controller };
+    store.set(importProgressAtom, { importId: job.id, page: null });
     try {
       const { numUpdatedRows } = await db
         .updateTable('sourceImports')
@@ -46,7 +48,7 @@ export function createImportQueue(context: KnowledgeContext, pdfPasswords: Map<s
         password: pdfPasswords.get(job.id) ?? null,
         signal: controller.signal,
         onProgress: (pageNumber, pageCount) =>
-          store.set(importProgressAtom, { importId: job.id, pageNumber, pageCount }),
+          store.set(importProgressAtom, { importId: job.id, page: { pageNumber, pageCount } }),
       });
     } catch (error) {
       if (isAbortError(error) || controller.signal.aborted) {
@@ -91,7 +93,7 @@ export function createImportQueue(context: KnowledgeContext, pdfPasswords: Map<s
   return {
     importProgressAtom,
     resumeImports,
-    listImports: (): Promise<SourceImport[]> => selectImports(db).execute(),
+    listImports: () => listImports(db),
 
     /** Resolves with one import id for each file, once every file is copied in and queued, or refused. */
     async importFiles(files: readonly ExternalFile[], categoryId?: string): Promise<string[]> {
@@ -135,8 +137,8 @@ export function createImportQueue(context: KnowledgeContext, pdfPasswords: Map<s
       await deleteDiscardedFiles(context);
     },
 
-    async clearFinishedImports(): Promise<void> {
-      await db.deleteFrom('sourceImports').where('status', 'in', FINISHED_STATUSES).execute();
+    async clearFinishedImports(statuses = FINISHED_STATUSES): Promise<void> {
+      await db.deleteFrom('sourceImports').where('status', 'in', statuses).execute();
       changes.emit({ topic: 'imports' });
     },
   };

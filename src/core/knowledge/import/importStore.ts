@@ -21,6 +21,17 @@ export function selectImports(db: ContentDatabase) {
     .orderBy(sql`rowid`);
 }
 
+export type ImportListItem = Awaited<ReturnType<typeof listImports>>[number];
+
+export async function listImports(db: ContentDatabase) {
+  const rows = await selectImports(db)
+    .select((eb) =>
+      eb.selectFrom('sources').select('textStatus').whereRef('sources.id', '=', 'sourceId').as('textStatus'),
+    )
+    .execute();
+  return rows.map((row) => ({ ...row, isFinished: FINISHED_STATUSES.includes(row.status) }));
+}
+
 export function discardImportFiles(
   transaction: ContentDatabase,
   job: SourceImport,

@@ -31,6 +31,16 @@ export async function withPdfDocument<Value, Code extends string>(
   }
 }
 
+/** One damaged page does not refuse the document: it is listed among the pages without readable text. */
+async function readPageText(pdf: PdfDocument, pageNumber: number): Promise<string> {
+  try {
+    return cleanPageText(await pdf.extractPageText(pageNumber));
+  } catch (error) {
+    if (error instanceof PdfError) return '';
+    throw error;
+  }
+}
+
 async function readPages(
   pdf: PdfDocument,
   { signal, onProgress }: PdfReadOptions,
@@ -44,7 +54,7 @@ async function readPages(
     await yieldToEventLoop();
     throwIfAborted(signal);
     onProgress(pageNumber, pageCount);
-    const text = cleanPageText(await pdf.extractPageText(pageNumber));
+    const text = await readPageText(pdf, pageNumber);
     // A scanned page often has a text layer that holds only its page number.
     if (!/\p{L}|\d\D+\d/u.test(text)) continue;
     if (anchors.length > 0) body += '\n\n';

@@ -1,0 +1,107 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Source } from '../../core/knowledge/sourceQueries';
+import { hasEditableBody, hasSearchableBody } from '../../core/knowledge/sourceRules';
+import { useSource } from '../../state/queries/knowledge';
+import { useAppNavigation, type RootRoutes, type ScreenProps } from '../../state/routes';
+import { useServices } from '../../state/services';
+import { useAction, useShowFailure } from '../../state/useAction';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { NavigationHeader } from '../../ui/NavigationHeader';
+import { Screen } from '../../ui/Screen';
+import { PdfSourceContent } from './detail/PdfSourceContent';
+import { ZoomableImage } from './detail/SourceImage';
+import { SourceSheets, type SourceSheetName } from './detail/SourceSheets';
+import { TextSourceContent } from './detail/TextSourceContent';
+import { SourceUnavailable } from './SourceUnavailable';
+
+function SourceDetail({ source, params }: { source: Source; params: RootRoutes['SourceDetail'] }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { knowledge } = useServices();
+  const showFailure = useShowFailure();
+  const [openSheet, setOpenSheet] = useState<SourceSheetName | null>(null);
+  const [isImageEnlarged, setIsImageEnlarged] = useState(false);
+  const [initialBodyVersion] = useState(source.bodyVersion);
+  const { id: sourceId, filePath } = source;
+
+  // An edit moves the text under the offsets.
+  const { startOffset: start = 0, endOffset: end = 0 } = params;
+  const markedRange = end > start && source.bodyVersion === initialBodyVersion ? { start, end } : null;
+
+  const editText = useAction(async () => {
+    if (await knowledge.isTooLongToEdit(sourceId)) showFailure('text_too_long_to_edit');
+    else navigation.navigate('NoteEditor', { sourceId });
+  });
+  const contentProps = { source, markedRange, onOpenSheet: setOpenSheet, onEditText: editText.run };
+
+  if (isImageEnlarged && filePath) {
+    return (
+      <Screen
+        background="surface"
+        header={
+          <NavigationHeader leading="close" title={source.title} onBack={() => setIsImageEnlarged(false)} />
+        }
+      >
+        <ZoomableImage filePath={filePath} label={source.title} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      background="surface"
+      header={
+        <NavigationHeader
+          title={source.kind === 'pdf' || markedRange ? source.title : undefined}
+          onBack={navigation.goBack}
+          actions={
+            <>
+              {hasEditableBody(source) && (
+                <IconButton
+                  icon={Pencil}
+                  iconSize={20}
+                  label={t('knowledge.detail.editText')}
+                  onPress={editText.run}
+                />
+              )}
+              <IconButton
+                icon={Ellipsis}
+                label={t('common.moreOptions')}
+                onPress={() => setOpenSheet('menu')}
+              />
+            </>
+          }
+        />
+      }
+      footer={
+        hasSearchableBody(source) && (
+          <Button
+            icon={MessageCircle}
+            label={t('knowledge.detail.ask')}
+            onPress={() => navigation.push('Conversation', { scope: { kind: 'source', sourceId } })}
+          />
+        )
+      }
+    >
+      {source.kind === 'pdf' && filePath ? (
+        <PdfSourceContent {...contentProps} filePath={filePath} citedPageNumber={params.pageNumber} />
+      ) : (
+        <TextSourceContent {...contentProps} onEnlargeImage={() => setIsImageEnlarged(true)} />
+      )}
+      <SourceSheets source={source} openSheet={openSheet} onOpenSheet={setOpenSheet} />
+    </Screen>
+  );
+}
+
+export function SourceDetailScreen({ route: { params } }: ScreenProps<'SourceDetail'>) {
+  const query = useSource(params.sourceId);
+  if (!query.data) return <SourceUnavailable query={query} />;
+  // Navigating to the open screen with another source or passage starts from a clean state.
+  return <SourceDetail key={JSON.stringify(params)} source={query.data} params={params} />;
+}

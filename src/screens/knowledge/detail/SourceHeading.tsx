@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Source } from '../../../core/knowledge/sourceQueries';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/tokens';
+import { useSourceFacts } from '../list/useSourceFacts';
+
+export function SourceHeading({ source }: { source: Source }) {
+  const { t } = useTranslation();
+  const getSourceFacts = useSourceFacts();
+  return (
+    <View style={styles.heading}>
+      <Text heading variant="title">
+        {source.title}
+      </Text>
+      <Text variant="secondary" color="secondaryText">
+        {getSourceFacts(source, t(`knowledge.kinds.${source.kind}`))}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: spacing.xs } });

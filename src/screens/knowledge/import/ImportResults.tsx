@@ -1,0 +1,89 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ImportListItem } from '../../../core/knowledge/import/importStore';
+import { useImports } from '../../../state/queries/knowledge';
+import { useServices } from '../../../state/services';
+import { useAction } from '../../../state/useAction';
+import { announce } from '../../../ui/announce';
+import { ListGroup } from '../../../ui/ListGroup';
+import { ListRow } from '../../../ui/ListRow';
+import { SectionHeader } from '../../../ui/SectionHeader';
+import { PdfPasswordSheet } from '../PdfPasswordSheet';
+import { ImportRow } from './ImportRow';
+
+const INITIAL_ROW_COUNT = 5;
+const ADDED_ROW_COUNT = 25;
+/** In a list that is cut short, the files that need attention come first. */
+const STATUS_ORDER = ['blocked', 'failed', 'queued', 'copying', 'duplicate', 'imported'];
+
+function sortByAttention(jobs: ImportListItem[]): ImportListItem[] {
+  return [...jobs].sort(
+    (first, second) => STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status),
+  );
+}
+
+/** The progress and the result of each imported file. Renders nothing when there are none. */
+export function ImportResults() {
+  const { t } = useTranslation();
+  const { knowledge } = useServices();
+  const jobs = useImports().data ?? [];
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [lockedJob, setLockedJob] = useState<ImportListItem | null>(null);
+
+  const activeIds = jobs.filter((job) => !job.isFinished && job.status !== 'blocked').map(({ id }) => id);
+  const importedCount = jobs.filter((job) => job.status === 'imported').length;
+  const summary = t('knowledge.imports.finished', { importedCount, totalCount: jobs.length });
+  const announcement = jobs.length > 0 && activeIds.length === 0 ? summary : null;
+
+  useEffect(() => {
+    if (announcement) announce(announcement);
+  }, [announcement]);
+
+  const cancelAll = useAction(() => knowledge.cancelImports(activeIds));
+  const clear = useAction(() => knowledge.clearFinishedImports());
+  const submitPassword = useAction(async (password: string) => {
+    if (lockedJob) await knowledge.retryImport(lockedJob.id, password);
+    setLockedJob(null);
+  });
+
+  if (jobs.length === 0) return null;
+  const visibleJobs = (jobs.length > INITIAL_ROW_COUNT ? sortByAttention(jobs) : jobs).slice(0, rowCount);
+  const clearAction = jobs.some((job) => job.isFinished)
+    ? { label: t('common.clear'), onPress: clear.run }
+    : undefined;
+
+  return (
+    <View>
+      {activeIds.length > 0 ? (
+        <SectionHeader
+          title={t('knowledge.imports.running', { count: activeIds.length })}
+          action={{ label: t('knowledge.imports.cancelAll'), onPress: cancelAll.run }}
+        />
+      ) : (
+        <SectionHeader title={summary} action={clearAction} />
+      )}
+      <ListGroup>
+        {visibleJobs.map((job) => (
+          <ImportRow key={job.id} job={job} onEnterPassword={() => setLockedJob(job)} />
+        ))}
+        {jobs.length > rowCount && (
+          <ListRow
+            title={t('knowledge.imports.showMore', { count: jobs.length - rowCount })}
+            titleColor="accent"
+            onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
+          />
+        )}
+      </ListGroup>
+      <PdfPasswordSheet
+        visible={lockedJob !== null}
+        documentName={lockedJob?.fileName ?? ''}
+        error={null}
+        loading={submitPassword.isPending}
+        onSubmit={submitPassword.run}
+        onClose={() => setLockedJob(null)}
+      />
+    </View>
+  );
+}

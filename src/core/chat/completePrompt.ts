@@ -1,0 +1,58 @@
+import { InferenceInterruptedError, type InferenceScheduler } from '../models/InferenceScheduler';
+import { throwIfAborted } from '../runtime/abort';
+import type { Passage } from '../search/Passage';
+import type { ActiveAnswer } from './activeAnswers';
+import { fitPrompt } from './fitPrompt';
+import { buildPrompt, type PromptContent } from './prompts';
+import type { CitedText } from './Turn';
+
+/** Low enough to stay with the passages, and above zero because greedy decoding makes small models loop. */
+const TEMPERATURE = 0.3;
+
+interface CompletionOptions {
+  content: PromptContent;
+  maxTokenCount: number;
+  activeAnswer: ActiveAnswer;
+  signal: AbortSignal;
+  parsePartial(output: string, promptPassages: readonly Passage[]): CitedText;
+}
+
+/** Runs `operation` again if the user left the app during it. The scheduler waits until the app is active. */
+export async function retryAfterInterruption<Result>(operation: () => Promise<Result>): Promise<Result> {
+  try {
+    return await operation();
+  } catch (error) {
+    if (error instanceof InferenceInterruptedError) return retryAfterInterruption(operation);
+    throw error;
+  }
+}
+
+/** Streams one completion into `activeAnswer`. The result names the passages that fitted into the prompt. */
+export function completePrompt(
+  inference: InferenceScheduler,
+  { content, maxTokenCount, activeAnswer, signal, parsePartial }: CompletionOptions,
+) {
+  return retryAfterInterruption(() =>
+    inference.withLanguageModel({ priority: 'interactive', signal }, async (engine, jobSignal) => {
+      const fittedContent = await fitPrompt(engine, content, maxTokenCount);
+      const promptPassages = fittedContent.passages;
+      let output = '';
+      const appendOutput = (delta: string) => {
+        output += delta;
+        activeAnswer.streamText(() => parsePartial(output, promptPassages));
+      };
+      appendOutput('');
+      activeAnswer.setProgress({ phase: 'reading', passages: promptPassages });
+
+      const { text, finishReason } = await engine.complete({
+        messages: buildPrompt(fittedContent),
+        maxTokenCount,
+        temperature: TEMPERATURE,
+        onText: appendOutput,
+        signal: jobSignal,
+      });
+      throwIfAborted(jobSignal);
+      return { output: text, isTruncated: finishReason !== 'stop', promptPassages };
+    }),
+  );
+}

@@ -1,0 +1,91 @@
+import { FlashList } from '@shopify/flash-list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { LoadErrorState } from '../../components/LoadErrorState';
+import { ModelSetupPrompt } from '../../components/ModelSetupPrompt';
+import { SettingsButton } from '../../components/SettingsButton';
+import { SOURCE_KIND_TILES } from '../../components/SourceKindTile';
+import { useThreads } from '../../state/queries/chat';
+import { useAppNavigation } from '../../state/routes';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { LargeTitleHeader } from '../../ui/LargeTitleHeader';
+import { LoadingState } from '../../ui/LoadingState';
+import { getRowPosition } from '../../ui/rowPosition';
+import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/tokens';
+import { ThreadRow } from './ThreadRow';
+import { useThreadSheets } from './useThreadSheets';
+
+export function ThreadListScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { data: threads, isError, refetch, hasNextPage, fetchNextPage } = useThreads();
+  const { threadSheets, openSheet } = useThreadSheets();
+  const startThread = () => navigation.navigate('Conversation');
+
+  function renderContent() {
+    if (isError) return <LoadErrorState onRetry={refetch} />;
+    if (!threads) return <LoadingState />;
+    if (threads.length === 0) {
+      return (
+        <ScrollView contentContainerStyle={styles.empty}>
+          <EmptyState
+            tiles={[SOURCE_KIND_TILES.pdf, { icon: MessageCircle }, SOURCE_KIND_TILES.note]}
+            title={t('chat.empty.title')}
+            message={t('chat.empty.message')}
+            actions={<Button label={t('chat.empty.action')} icon={SquarePen} onPress={startThread} />}
+          />
+        </ScrollView>
+      );
+    }
+    return (
+      <FlashList
+        data={threads}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
+        renderItem={({ item, index }) => (
+          <ThreadRow
+            {...getRowPosition(index, threads.length)}
+            thread={item}
+            onOpenMenu={() => openSheet('menu', item)}
+            onDelete={() => openSheet('delete', item)}
+          />
+        )}
+      />
+    );
+  }
+
+  const actions = (
+    <>
+      <SettingsButton />
+      <IconButton
+        icon={SquarePen}
+        iconSize={20}
+        variant="accent"
+        label={t('chat.newChat')}
+        onPress={startThread}
+      />
+    </>
+  );
+  return (
+    <Screen bottomInset={false} header={<LargeTitleHeader title={t('chat.title')} actions={actions} />}>
+      <View style={styles.content}>{renderContent()}</View>
+      <ModelSetupPrompt set="language" style={styles.modelPrompt} />
+      {threadSheets}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  empty: { flexGrow: 1 },
+  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
+  modelPrompt: { margin: spacing.lg, marginTop: spacing.sm },
+});

@@ -29,7 +29,7 @@ function cutResponse(response, byteCount, onCut) {
   response.on('pipe', (stream) => stream.on('data', () => remainingBytes === 0 && stream.destroy()));
 }
 
-/** Downloads the speech set through the phone's adapter. `server.intercept` sees requests for the large file. */
+/** Downloads the speech set through the phone's adapter. `intercept` sees requests for the large file. */
 async function startDownload(intercept = (_request, _response) => {}) {
   const directory = createTemporaryDirectory();
   for (const { fileName } of Object.values(MODEL_CATALOG)) {

@@ -3,26 +3,37 @@ import type { NativeCompletionResult, NativeTokenizeResult } from 'llama.rn';
 
 import type { InitLlama } from '../../../src/adapters/engines/llamaContext';
 
+/** llama.node turns these samplers on by default, which makes even temperature 0 random. llama.rn does not. */
+const PHONE_SAMPLING_DEFAULTS = { xtc_probability: 0, dry_multiplier: 0 };
+
 /** llama.node, with the behaviour of llama.rn's `initLlama`. */
 export const initLlama: InitLlama = async (params) => {
   const loadContext = () => loadModel({ n_threads: 2, ...params } as LlamaModelOptions);
   let context = await loadContext();
   let projectorOptions: { path: string } | null = null;
+  let isCompleting = false;
 
-  async function reloadContext(): Promise<void> {
+  async function complete(options: LlamaCompletionOptions, onToken?: (data: { token: string }) => void) {
+    try {
+      return await context.completion(options, onToken);
+    } catch (error) {
+      if (!String(error).includes('Another completion is in progress')) throw error;
+    }
+    // llama.node stays busy after an over-long prompt, and after a completion that ends very quickly.
     await context.release();
     context = await loadContext();
     if (projectorOptions) context.initMultimodal(projectorOptions);
+    return context.completion(options, onToken);
   }
 
   return {
     async completion(options, onToken) {
-      const result = await context.completion(options as LlamaCompletionOptions, onToken);
-      // For a prompt that alone exceeds the context, llama.rn rejects. llama.node resolves, and stays busy.
-      if (result.context_full && result.text === '') {
-        await reloadContext();
-        throw new Error('Context is full');
-      }
+      if (isCompleting) throw new Error('Context is busy');
+      isCompleting = true;
+      const nodeOptions = { ...PHONE_SAMPLING_DEFAULTS, ...options } as LlamaCompletionOptions;
+      const result = await complete(nodeOptions, onToken).finally(() => (isCompleting = false));
+      // llama.rn rejects a prompt that alone exceeds the context.
+      if (result.context_full && result.text === '') throw new Error('Context is full');
       // llama.node declares `stopped_limit` but sets `stopped_limited`.
       const isLimitReached = 'stopped_limited' in result && result.stopped_limited;
       return { ...result, stopped_limit: isLimitReached } as unknown as NativeCompletionResult;

@@ -89,7 +89,7 @@ export function createInferenceScheduler(
 
   function unloadIdleEngines(): void {
     const busyLoader = runningJob?.loader;
-    tasks.run('unload idle engines', () => unloadAfterJob((loader) => loader !== busyLoader));
+    tasks.run('unload idle engines', () => cache.unloadWhere((loader) => loader !== busyLoader));
   }
 
   function unloadDeletedEngines(): void {

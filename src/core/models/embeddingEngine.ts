@@ -7,7 +7,7 @@ function normalizeVector(vector: Float32Array): Float32Array {
   return norm === 0 ? vector : vector.map((value) => value / norm);
 }
 
-/** Splits at the last white space of the first half's second part, or else between two code points. */
+/** Splits at a space shortly before the middle, or else between two code points. */
 function splitInHalf(text: string): [string, string] {
   const characters = [...text];
   const middleIndex = Math.floor(characters.length / 2);

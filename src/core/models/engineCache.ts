@@ -1,15 +1,16 @@
 import type { ErrorReporter } from '../../ports/ErrorReporter';
 import type { EngineLoader, LoadedEngine } from './engineLoaders';
 
-/** Holds loaded engines, and evicts the least recently used before it loads one too many. Calls must not overlap. */
+/** Holds loaded engines, and evicts the least recently used before it loads one too many. */
 export function createEngineCache(maxLargeEngineCount: number, errorReporter: ErrorReporter) {
   /** In order of last use. */
   const loadedEngines = new Map<EngineLoader, LoadedEngine<unknown>>();
 
   async function unloadWhere(predicate: (loader: EngineLoader) => boolean): Promise<void> {
-    for (const [loader, loadedEngine] of [...loadedEngines]) {
-      if (!predicate(loader)) continue;
-      loadedEngines.delete(loader);
+    const entries = [...loadedEngines].filter(([loader]) => predicate(loader));
+    // Removing them all before the first await keeps a concurrent job from receiving one.
+    entries.forEach(([loader]) => loadedEngines.delete(loader));
+    for (const [loader, loadedEngine] of entries) {
       await loadedEngine.unload().catch((error) => errorReporter.report(error, `unload ${loader.slot}`));
     }
   }

@@ -2,7 +2,7 @@ import { canTransfer, type DownloadQueueState } from './downloadQueue';
 import type { ModelAsset } from './modelAssetStore';
 import type { ModelSet } from './modelCatalog';
 
-export type DownloadPhase =
+type DownloadPhase =
   'queued' | 'transferring' | 'verifying' | 'stalled' | 'storageFull' | 'offline' | 'waitingForWifi';
 
 export interface ModelSetState extends ModelSet {
@@ -16,6 +16,10 @@ export interface ModelSetState extends ModelSet {
 
 export function sumRemainingBytes(assets: { sizeBytes: number; storedBytes: number }[]): number {
   return assets.reduce((sum, asset) => sum + asset.sizeBytes - asset.storedBytes, 0);
+}
+
+export function isMoving({ phase }: ModelSetState): boolean {
+  return phase === 'transferring' || phase === 'verifying';
 }
 
 function combineStatuses(assets: ModelAsset[]): ModelAsset['status'] {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ModelSetState } from '../../core/models/modelSetState';
+import { isMoving, type ModelSetState } from '../../core/models/modelSetState';
 import { useFormatters } from '../../state/useFormatters';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
@@ -13,14 +13,13 @@ const TITLE_INSET = 40 + spacing.md;
 export function ModelSetProgress({ set }: { set: ModelSetState }) {
   const { t } = useTranslation();
   const { formatBytes, formatTimeLeft } = useFormatters();
-  const isMoving = set.phase === 'transferring' || set.phase === 'verifying';
 
   return (
     <View style={styles.progress}>
       <ProgressBar
         progress={set.storedBytes / set.sizeBytes}
         label={t('models.progressLabel', { name: t(`models.sets.${set.id}.name`) })}
-        color={isMoving ? 'accent' : 'secondaryText'}
+        color={isMoving(set) ? 'accent' : 'secondaryText'}
       />
       <View style={styles.captions}>
         <Text variant="caption" color="secondaryText" tabular>

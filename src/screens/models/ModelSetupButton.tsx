@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import type { ModelSetId } from '../../core/models/modelCatalog';
-import { sumRemainingBytes } from '../../core/models/modelSetState';
+import { isMoving, sumRemainingBytes } from '../../core/models/modelSetState';
 import { useServices } from '../../state/services';
 import { useFormatters } from '../../state/useFormatters';
 import { Button } from '../../ui/Button';
@@ -31,6 +31,10 @@ export function ModelSetupButton({ setIds, onDownload, onDone }: ModelSetupButto
       />
     );
   }
-  const isReady = neededSets.every(({ status }) => status === 'ready');
-  return <Button label={isReady ? t('common.done') : t('models.actions.continue')} onPress={onDone} />;
+  if (neededSets.every(({ status }) => status === 'ready'))
+    return <Button label={t('common.done')} onPress={onDone} />;
+  const label = sets.some(isMoving)
+    ? t('models.actions.continueWhileDownloading')
+    : t('models.actions.continue');
+  return <Button label={label} onPress={onDone} />;
 }

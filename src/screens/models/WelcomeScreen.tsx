@@ -10,7 +10,6 @@ import { useCompleteWelcome } from '../../state/preferences';
 import type { ScreenProps } from '../../state/routes';
 import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/IconTile';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
@@ -19,6 +18,7 @@ const FEATURES = [
   { id: 'record', icon: Mic, tone: 'danger' },
   { id: 'ask', icon: MessageCircle, tone: 'info' },
   { id: 'translate', icon: Languages, tone: 'violet' },
+  { id: 'backup', icon: ShieldCheck, tone: 'accent' },
 ] as const;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
@@ -39,36 +39,36 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
   return (
     <Screen scroll footer={footer} contentStyle={styles.content}>
+      <IconTile icon={AudioLines} tone="solid" size={64} />
       <View style={styles.introduction}>
-        <IconTile icon={AudioLines} tone="solid" size={64} />
         <Text variant="largeTitle" heading>
           {t('models.welcome.title')}
         </Text>
-        {FEATURES.map(({ id, icon, tone }) => (
-          <View key={id} style={styles.feature}>
-            <IconTile icon={icon} tone={tone} size={44} />
-            <View style={styles.featureTexts}>
-              <Text weight="semibold">{t(`models.welcome.${id}.title`)}</Text>
-              <Text variant="secondary" color="secondaryText">
-                {t(`models.welcome.${id}.message`)}
-              </Text>
-            </View>
-          </View>
-        ))}
+        <Text color="secondaryText">{t('models.welcome.privacy')}</Text>
       </View>
-      <Notice
-        tone="accent"
-        icon={ShieldCheck}
-        title={t('models.welcome.privacy.title')}
-        message={t('models.welcome.privacy.message')}
-      />
+      {FEATURES.map(({ id, icon, tone }) => (
+        <View key={id} style={styles.feature}>
+          <IconTile icon={icon} tone={tone} size={44} />
+          <View style={styles.featureTexts}>
+            <Text weight="semibold">{t(`models.welcome.${id}.title`)}</Text>
+            <Text variant="secondary" color="secondaryText">
+              {t(`models.welcome.${id}.message`)}
+            </Text>
+          </View>
+        </View>
+      ))}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: spacing.xxxl, paddingTop: spacing.xxl },
-  introduction: { gap: spacing.xxl, paddingHorizontal: spacing.xs },
+  content: {
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingTop: spacing.xl,
+    paddingHorizontal: spacing.xl,
+  },
+  introduction: { gap: spacing.sm, marginBottom: spacing.xs },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   featureTexts: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 export const models = {
   welcome: {
     title: 'Keep what you hear and read',
+    privacy: 'Everything stays on this phone. There is no account, and cloud backup is off.',
     record: {
       title: 'Record and transcribe',
       message: 'Turn lectures and meetings into text you can play, correct and quote.',
@@ -10,11 +11,7 @@ export const models = {
       message: 'Answers point to the page or the second they came from.',
     },
     translate: { title: 'Translate face to face', message: 'By text or by voice, even offline.' },
-    privacy: {
-      title: 'Everything stays on this phone',
-      message:
-        'There is no account, and cloud backup is off. To keep a copy, save a backup file in Settings.',
-    },
+    backup: { title: 'Keep your own copy', message: 'Save a backup file from Settings whenever you like.' },
     later: 'Later',
   },
   setUp: 'Set up models',
@@ -66,7 +63,8 @@ export const models = {
     delete: 'Delete {{name}}',
     downloadAll: 'Download {{size}}',
     downloadAgain: 'Download again',
-    continue: 'Continue while it downloads',
+    continue: 'Continue',
+    continueWhileDownloading: 'Continue while it downloads',
   },
   notices: {
     offline: 'The download continues when you are back online.',

@@ -40,10 +40,10 @@ export function createPreviewHandle() {
     adapters,
     controls,
     get services() {
-      return getSession().services;
+      return session?.services;
     },
     get context() {
-      return getSession().context;
+      return session?.context;
     },
     hasSession: () => session !== null,
     setSession: (openedSession: Session) => void (session = openedSession),

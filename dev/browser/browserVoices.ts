@@ -1,6 +1,8 @@
 import type { SpeechSynthesizer } from '../../src/ports/SpeechSynthesizer';
+import type { ControlValues } from '../controls';
+import { createFakeSpeechSynthesizer } from '../fakes/speechSynthesizer';
 
-export function createBrowserVoices(): SpeechSynthesizer {
+function createBrowserVoices(): SpeechSynthesizer {
   return {
     listOfflineVoices: async () =>
       speechSynthesis
@@ -17,4 +19,17 @@ export function createBrowserVoices(): SpeechSynthesizer {
       }),
     stop: async () => speechSynthesis.cancel(),
   };
+}
+
+/** Headless Chromium and some Linux browsers have no voices, so the silent fake is also offered. */
+export function createSelectableVoices(getMode: () => ControlValues['voices']) {
+  const fakeVoices = createFakeSpeechSynthesizer();
+  const browserVoices = createBrowserVoices();
+  const getVoices = () => (getMode() === 'browser' ? browserVoices : fakeVoices);
+  const synthesizer: SpeechSynthesizer = {
+    listOfflineVoices: async () => (getMode() === 'none' ? [] : getVoices().listOfflineVoices()),
+    speak: (text, voice) => getVoices().speak(text, voice),
+    stop: () => getVoices().stop(),
+  };
+  return { ...fakeVoices, ...synthesizer };
 }

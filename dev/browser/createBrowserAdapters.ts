@@ -8,7 +8,6 @@ import { createFakeModelSource } from '../fakes/modelSource';
 import { createPdfJsExtractor } from '../fakes/pdfJsExtractor';
 import { createFakePurchaseGateway } from '../fakes/purchaseGateway';
 import { createFakeSpeechRecognizer } from '../fakes/speechRecognizer';
-import { createFakeSpeechSynthesizer } from '../fakes/speechSynthesizer';
 import {
   createFakeAuthenticator,
   createFakeClipboard,
@@ -19,6 +18,7 @@ import {
 import { createFakeVoiceActivityDetector } from '../fakes/voiceActivityDetector';
 import { createFakeZipArchiver } from '../fakes/zipArchiver';
 import { createAudioElementPlayer } from './audioElementPlayer';
+import { createSelectableVoices } from './browserVoices';
 import { createCanvasImageConverter } from './canvasImageConverter';
 import { createDownloadShareSheet, createFileInputPicker } from './fileExchange';
 import { createLocalStorageStore } from './localStorageStore';
@@ -73,7 +73,7 @@ export function createBrowserAdapters({ getValues }: Controls) {
     shareReceiver: createFakeShareReceiver(),
     shareSheet: createDownloadShareSheet(fileStore),
     speechRecognizer: createFakeSpeechRecognizer({ windowDelayMs }),
-    speechSynthesizer: createFakeSpeechSynthesizer(),
+    speechSynthesizer: createSelectableVoices(() => getValues().voices),
     urlOpener: createFakeUrlOpener(),
     voiceActivityDetector: createFakeVoiceActivityDetector(),
     zipArchiver: createFakeZipArchiver(fileStore),

@@ -62,6 +62,7 @@ body:has(.system-bars) :is(input, textarea) {
 .pdf-page {
   aspect-ratio: 210 / 297;
   margin-bottom: 8px;
+  box-shadow: 0 0 3px rgb(0 0 0 / 25%);
   background: white;
 }
 

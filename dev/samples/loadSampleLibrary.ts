@@ -13,7 +13,8 @@ const SAMPLE_DOCUMENTS = [
 ] as const;
 
 function getValue<Value>(outcome: Outcome<Value, string> | undefined): Value {
-  if (!outcome?.ok) throw new Error(`The sample library cannot be loaded: ${outcome?.code}`);
+  if (!outcome?.ok)
+    throw new Error(`A sample was refused with code ${outcome?.code}. Reset the preview and try again.`);
   return outcome.value;
 }
 
@@ -36,7 +37,8 @@ async function addLecture({ context, services }: Session, categoryId: string): P
   const recordingId = getValue(result);
   getValue(await services.transcription.enqueue(recordingId, {}));
   await context.tasks.waitUntilIdle();
-  //ADD
+  const { sourceId } = getValue(await services.transcripts.addToKnowledgeBase(recordingId, categoryId));
+  await services.knowledge.setTopics(sourceId, ['Memory', 'Sleep', 'Spaced practice']);
 }
 
 /** Adds the samples through the real services, with the clock set back to each sample's date. */
@@ -46,8 +48,8 @@ export async function loadSampleLibrary(session: Session, controls: Controls): P
   const setAgeDays = (ageDays: number) =>
     controls.setValues({ clockOffsetMs: clockOffsetMs - ageDays * DAY_MS });
 
-  const categoryIds = await createCategories(session);
   await installModels(session);
+  const categoryIds = await createCategories(session);
   try {
     for (const { title, body, category, ageDays, topics } of SAMPLE_NOTES) {
       setAgeDays(ageDays);

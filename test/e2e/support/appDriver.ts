@@ -64,6 +64,6 @@ export function createAppDriver(page: Page) {
         adapters.filePicker.setNextSelection([await fetchSampleFile(id)]);
       }, sampleId),
     /** Resolves when no background task is running. */
-    waitUntilIdle: () => evaluate((preview) => preview.context.tasks.waitUntilIdle()),
+    waitUntilIdle: () => evaluate((preview) => preview.context?.tasks.waitUntilIdle()),
   };
 }

@@ -1,7 +1,6 @@
 import { splitSentences } from '../text/splitSentences';
 import { analyzeLine } from './indexing/analyzeChunk';
-import { listQueryTerms } from './keywords/queryTerms';
-import { sumMatchedWeight } from './keywords/scoreTerms';
+import { listQueryTerms, matchTerm } from './keywords/queryTerms';
 import type { Passage } from './Passage';
 import { CHUNKING } from './retrievalParameters';
 
@@ -19,13 +18,13 @@ export function locateEvidence(passage: Passage, claimText: string): Evidence {
   const lines = sentences.map(({ start, end }) => analyzeLine(passage.text.slice(start, end)));
   const scores = lines.map(() => 0);
   for (const term of listQueryTerms(claimText)) {
-    const matches = lines.map((line) => sumMatchedWeight([term], line));
+    const matches = lines.map((line) => matchTerm(term, line));
     // A term that many sentences hold says little about which one is meant.
     const spread = Math.max(
       1,
       matches.reduce((sum, match) => sum + match, 0),
     );
-    matches.forEach((match, index) => (scores[index]! += (match * term.grams.length) / spread));
+    matches.forEach((match, index) => (scores[index]! += (match * term.lengthFactor) / spread));
   }
 
   const { start, end } = sentences[scores.indexOf(Math.max(...scores))] ?? { start: 0, end: 0 };

@@ -13,7 +13,12 @@ export interface ScoredChunk {
   score: number;
 }
 
-export interface Ranking {
+export interface KeywordChunk extends ScoredChunk {
+  /** The weighted share of the question's terms that the chunk or its source's title holds, from 0 to 1. */
+  coverage: number;
+}
+
+interface Ranking {
   /** Every candidate, best first. */
   chunkIds: number[];
   /** The candidates that lead a search that hit, best first. Empty when keywords and vectors both miss. */
@@ -31,9 +36,9 @@ function fuseRanks(lists: readonly (readonly ScoredChunk[])[]): number[] {
   return [...scoresByChunkId].sort((first, second) => second[1] - first[1]).map(([chunkId]) => chunkId);
 }
 
-function listKeywordLeaders(chunks: readonly ScoredChunk[]): ScoredChunk[] {
+function listKeywordLeaders(chunks: readonly KeywordChunk[]): ScoredChunk[] {
   const bestScore = chunks[0]?.score ?? 0;
-  if (bestScore < RELEVANCE.minKeywordScore) return [];
+  if (!chunks.some(({ coverage }) => coverage >= RELEVANCE.minCoverage)) return [];
   return chunks.filter(({ score }) => score >= bestScore * SELECTION.minKeywordScoreRatio);
 }
 
@@ -45,7 +50,7 @@ function listVectorLeaders(chunks: readonly ScoredChunk[], minSimilarity: number
 
 /** Both lists are sorted best first. A search that missed does not dilute one that hit. */
 export function rankChunks(
-  keywordChunks: readonly ScoredChunk[],
+  keywordChunks: readonly KeywordChunk[],
   vectorChunks: readonly ScoredChunk[],
   minSimilarity: number,
 ): Ranking {

@@ -5,12 +5,12 @@ import { KEYWORDS } from '../retrievalParameters';
 import { filterByScope } from '../scopeFilters';
 import type { SearchScope } from '../SearchScope';
 import { buildAnyTermQuery } from './queryTerms';
-import { pruneCommonTerms, type WeightedTerm } from './weighTerms';
+import { pruneCommonTerms, type CountedTerm } from './countTerms';
 
 /** Returns the ids of the best chunks by BM25 among those that hold any of `terms` and meet `condition`. */
 export async function matchChunks(
   db: ContentDatabase,
-  terms: readonly WeightedTerm[],
+  terms: readonly CountedTerm[],
   condition: RawBuilder<SqlBool>,
   limit: number,
 ): Promise<number[]> {
@@ -24,7 +24,7 @@ export async function matchChunks(
   return rows.map(({ id }) => id);
 }
 
-async function matchTitles(db: ContentDatabase, terms: readonly WeightedTerm[], scope: SearchScope) {
+async function matchTitles(db: ContentDatabase, terms: readonly CountedTerm[], scope: SearchScope) {
   if (terms.length === 0) return [];
   const { rows } = await sql<{ sourceId: string }>`
     SELECT sourceId FROM titleIndex
@@ -46,7 +46,7 @@ async function listFirstChunks(db: ContentDatabase, sourceIds: readonly string[]
 /** Returns the chunks in `scope` that are worth reranking: keyword matches, and chunks of sources whose title matches. */
 export async function findKeywordCandidates(
   db: ContentDatabase,
-  terms: readonly WeightedTerm[],
+  terms: readonly CountedTerm[],
   scope: SearchScope,
 ): Promise<number[]> {
   const rareTerms = pruneCommonTerms(terms);

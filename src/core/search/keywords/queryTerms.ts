@@ -2,44 +2,72 @@ import { listGrams, splitWords, type Word } from '../../text/analyzer';
 import { KEYWORDS } from '../retrievalParameters';
 
 export interface QueryTerm {
-  /** The FTS5 phrase that selects chunks. It is built from letters, digits and marks only. */
-  phrase: string;
+  /** A word's stem, a short word, or an n-gram. It holds only letters, digits and marks. */
+  text: string;
+  /** Whether `text` selects every index term that begins with it. */
+  isPrefix: boolean;
+  isGram: boolean;
   /** Substrings of analyzed text. The share of them that a text holds is how well it matches the term. */
-  grams: string[];
+  substrings: string[];
+  /** Below 1 for a short word, which is more often a function word. */
+  lengthFactor: number;
   weight: number;
 }
 
-function toWordTerm(word: string): Omit<QueryTerm, 'weight'> {
+type UnweightedTerm = Omit<QueryTerm, 'weight'>;
+
+function toWordTerm(word: string): UnweightedTerm {
   const characters = [...word];
-  const isStemmed = characters.length >= KEYWORDS.minStemLength && !/\d/.test(word);
+  const isPrefix = characters.length >= KEYWORDS.minStemLength && !/\d/.test(word);
   const stemLength = Math.max(KEYWORDS.minStemLength, Math.min(KEYWORDS.stemLength, characters.length - 1));
   const grams = listGrams(` ${word} `, KEYWORDS.rerankGramLength);
   return {
-    phrase: isStemmed ? `"${characters.slice(0, stemLength).join('')}"*` : `"${word}"`,
-    grams: grams.length > 0 ? grams : [` ${word} `],
+    text: isPrefix ? characters.slice(0, stemLength).join('') : word,
+    isPrefix,
+    isGram: false,
+    substrings: grams.length > 0 ? grams : [` ${word} `],
+    lengthFactor: Math.min(1, characters.length / KEYWORDS.fullWeightWordLength),
   };
 }
 
-function toTerms({ text, gramLength }: Word): Omit<QueryTerm, 'weight'>[] {
+function toTerms({ text, gramLength }: Word): UnweightedTerm[] {
   if (!gramLength) return [toWordTerm(text)];
   const grams = listGrams(text, gramLength);
-  if (grams.length === 0) return [{ phrase: `"${text}"*`, grams: [` ${text}`] }];
-  return grams.map((gram) => ({ phrase: `"${gram}"`, grams: [gram, ...listGrams(gram, gramLength - 1)] }));
+  const shared = { isGram: true, lengthFactor: 1 };
+  if (grams.length === 0) return [{ ...shared, text, isPrefix: true, substrings: [` ${text}`] }];
+  // One character of a bigram has a meaning of its own, so it earns partial credit.
+  return grams.map((gram) => ({
+    ...shared,
+    text: gram,
+    isPrefix: false,
+    substrings: gramLength === 2 ? [gram, ...gram] : [gram],
+  }));
 }
 
 /** Returns the distinct terms of `question`, then those that only `previousQuestion` has, at a lower weight. */
 export function listQueryTerms(question: string, previousQuestion = ''): QueryTerm[] {
-  const termsByPhrase = new Map<string, QueryTerm>();
+  const termsByText = new Map<string, QueryTerm>();
   const addTerms = (text: string, weight: number) => {
     for (const term of splitWords(text.slice(0, KEYWORDS.maxQuestionLength)).flatMap(toTerms)) {
-      if (!termsByPhrase.has(term.phrase)) termsByPhrase.set(term.phrase, { ...term, weight });
+      if (!termsByText.has(term.text)) termsByText.set(term.text, { ...term, weight });
     }
   };
   addTerms(question, 1);
   addTerms(previousQuestion, KEYWORDS.previousQuestionWeight);
-  return [...termsByPhrase.values()].slice(0, KEYWORDS.maxTermCount);
+  return [...termsByText.values()].slice(0, KEYWORDS.maxTermCount);
+}
+
+export function toPhrase({ text, isPrefix }: QueryTerm): string {
+  return isPrefix ? `"${text}"*` : `"${text}"`;
 }
 
 export function buildAnyTermQuery(terms: readonly QueryTerm[]): string {
-  return terms.map(({ phrase }) => phrase).join(' OR ');
+  return terms.map(toPhrase).join(' OR ');
+}
+
+/** Returns how well `analyzedText` matches `term`, from 0 to 1. Squaring discounts the overlaps that arise by chance. */
+export function matchTerm({ substrings }: QueryTerm, analyzedText: string): number {
+  let matchCount = 0;
+  for (const substring of substrings) if (analyzedText.includes(substring)) matchCount++;
+  return (matchCount / substrings.length) ** 2;
 }

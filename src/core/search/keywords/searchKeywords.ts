@@ -1,41 +1,31 @@
+import { sql } from 'kysely';
+
 import type { ContentDatabase } from '../../database/ContentDatabase';
-import { createYielder } from '../../runtime/yielder';
-import type { Question, ScoredChunk } from '../rankChunks';
+import type { KeywordChunk, Question } from '../rankChunks';
+import { countTerms } from './countTerms';
 import { findKeywordCandidates } from './findKeywordCandidates';
 import { listQueryTerms } from './queryTerms';
-import { scoreChunk } from './scoreTerms';
-import { weighTerms } from './weighTerms';
+import { rerankChunks, type AnalyzedChunk } from './rerankChunks';
 
-function readAnalyzedChunks(db: ContentDatabase, chunkIds: readonly number[]) {
-  return db
-    .selectFrom('chunks')
-    .innerJoin('chunkIndex', 'chunkIndex.rowid', 'chunks.id')
-    .leftJoin('sourceTitles', 'sourceTitles.sourceId', 'chunks.sourceId')
-    .select(['chunks.id', 'chunkIndex.terms', 'sourceTitles.terms as titleTerms'])
-    .where('chunks.id', 'in', chunkIds)
-    .execute();
+/** Returns the chunks in the order of `chunkIds`, without those that were deleted. */
+export async function readAnalyzedChunks(db: ContentDatabase, chunkIds: readonly number[]) {
+  const { rows } = await sql<AnalyzedChunk & { sourceId: string }>`
+    SELECT chunks.id AS chunkId, chunks.sourceId, chunkIndex.terms, sourceTitles.terms AS titleTerms
+    FROM json_each(${JSON.stringify(chunkIds)}) AS candidate
+    CROSS JOIN chunks INDEXED BY chunkSources ON chunks.id = candidate.value
+    CROSS JOIN chunkIndex ON chunkIndex.rowid = chunks.id
+    LEFT JOIN sourceTitles ON sourceTitles.sourceId = chunks.sourceId
+    ORDER BY candidate.key
+  `.execute(db);
+  return rows;
 }
 
-/** Takes candidates by BM25 and reranks them by their best sentence. Scores run from 0 to 1, best first. */
+/** Takes candidates by BM25 and reranks them. Best first. */
 export async function searchKeywords(
   db: ContentDatabase,
   { question, previousQuestion, scope }: Question,
-): Promise<ScoredChunk[]> {
-  const terms = await weighTerms(db, listQueryTerms(question, previousQuestion));
+): Promise<KeywordChunk[]> {
+  const terms = await countTerms(db, listQueryTerms(question, previousQuestion));
   const candidateIds = await findKeywordCandidates(db, terms, scope);
-  const candidates = await readAnalyzedChunks(db, candidateIds);
-  const yieldIfNeeded = createYielder();
-  const chunks: ScoredChunk[] = [];
-  for (const candidate of candidates) {
-    chunks.push({
-      chunkId: candidate.id,
-      score: scoreChunk(terms, candidate.terms, candidate.titleTerms ?? ''),
-    });
-    await yieldIfNeeded();
-  }
-  return chunks.sort(
-    (first, second) =>
-      second.score - first.score ||
-      candidateIds.indexOf(first.chunkId) - candidateIds.indexOf(second.chunkId),
-  );
+  return rerankChunks(await readAnalyzedChunks(db, candidateIds), terms);
 }

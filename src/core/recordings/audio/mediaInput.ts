@@ -3,6 +3,8 @@ import {
   CustomSource,
   FLAC,
   Input,
+  Logging,
+  LogLevel,
   MATROSKA,
   MP3,
   MP4,
@@ -29,6 +31,9 @@ export const CONTAINER_EXTENSIONS = new Map<InputFormat, string>([
   [MP3, 'mp3'],
   [ADTS, 'aac'],
 ]);
+
+// mediabunny warns about every codec that it does not know. Decoding is the system's job, so those do not matter.
+Logging.level = LogLevel.Errors;
 
 const CACHE_SIZE_BYTES = 2 ** 20;
 

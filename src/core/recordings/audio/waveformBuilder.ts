@@ -1,3 +1,6 @@
+// Resolves the global once instead of for every sample.
+const { abs, floor, max, round } = Math;
+
 const MAX_PEAK_COUNT = 1024;
 const INITIAL_SAMPLES_PER_PEAK = 160;
 /** Every eighth sample outlines speech as well as all of them do. */
@@ -18,15 +21,15 @@ export function createWaveformBuilder() {
     addSamples(samples: Int16Array): void {
       for (let index = 0; index < samples.length; index += SAMPLE_STRIDE) {
         if (sampleCount + index >= samplesPerPeak * MAX_PEAK_COUNT) halveResolution();
-        const peakIndex = Math.floor((sampleCount + index) / samplesPerPeak);
-        sums[peakIndex] = (sums[peakIndex] ?? 0) + Math.abs(samples[index]!);
+        const peakIndex = floor((sampleCount + index) / samplesPerPeak);
+        sums[peakIndex] = (sums[peakIndex] ?? 0) + abs(samples[index]!);
       }
       sampleCount += samples.length;
     },
     /** Each level is a mean amplitude, scaled so that the loudest is 255. Maxima would flatten a long recording. */
     getPeaks(): Uint8Array {
-      const maxSum = Math.max(1, ...sums);
-      return Uint8Array.from(sums, (sum) => Math.round((sum / maxSum) * 255));
+      const maxSum = max(1, ...sums);
+      return Uint8Array.from(sums, (sum) => round((sum / maxSum) * 255));
     },
   };
 }

@@ -5,7 +5,7 @@ export const recordings = {
   importAudio: 'Import audio',
   importVideo: 'Import video',
   open: 'Open recording',
-  freeLimit: 'Free plan: transcribe recordings of up to {{minutes}} minutes.',
+  freeLimit: 'Free transcription: up to {{minutes}} minutes each',
   empty: {
     title: 'Record your first lecture or meeting',
     message: 'Or import audio or video. Everything is transcribed on this phone and stays here.',
@@ -57,7 +57,7 @@ export const recordings = {
   },
   recovered: {
     title: 'Recording recovered',
-    message: 'The app closed during “{{title}}”. Everything recorded until then is saved.',
+    message: 'The app closed while recording “{{title}}”. Everything until then is saved.',
   },
   autoStop: {
     title: 'Recording stopped and saved',
@@ -77,7 +77,7 @@ export const recordings = {
     deleted: 'Recording deleted',
   },
   recorder: {
-    defaultTitle: 'Recording {{date}}, {{time}}',
+    defaultTitle: '{{date}}, {{time}}',
     minimize: 'Minimize',
     phase: { recording: 'Recording', paused: 'Paused', interrupted: 'Interrupted' },
     renameLabel: 'Rename {{title}}',

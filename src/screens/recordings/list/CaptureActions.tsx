@@ -56,9 +56,8 @@ export function CaptureActions() {
         <ImportButton icon={FileMusic} label={t('recordings.importAudio')} onPress={importAudio} />
         <Button
           icon={Mic}
-          variant="danger"
-          label={t('recordings.record')}
-          disabled={isRecording}
+          variant={isRecording ? 'dangerSoft' : 'danger'}
+          label={t(isRecording ? 'recordings.returnToRecorder' : 'recordings.record')}
           onPress={() => navigation.navigate('Recorder')}
           style={styles.recordButton}
         />

@@ -119,5 +119,5 @@ export function RecordingList() {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   emptyContent: { flexGrow: 1 },
-  loading: { margin: spacing.lg },
+  loading: { marginTop: spacing.sm },
 });

@@ -40,4 +40,6 @@ export function RecordingsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ searchField: { marginHorizontal: spacing.xl, marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  searchField: { marginHorizontal: spacing.xl, marginVertical: spacing.xs },
+});

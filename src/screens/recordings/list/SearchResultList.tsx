@@ -56,5 +56,5 @@ export function SearchResultList({ query, onClear }: { query: string; onClear: (
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   emptyContent: { flexGrow: 1 },
-  loading: { margin: spacing.lg },
+  loading: { marginTop: spacing.sm },
 });

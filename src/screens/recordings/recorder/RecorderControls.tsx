@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 400,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.xs,
   },
   control: { flex: 1, alignItems: 'center', gap: spacing.sm },
   buttonArea: { height: STOP_BUTTON_SIZE, justifyContent: 'center' },

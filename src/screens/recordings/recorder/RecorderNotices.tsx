@@ -71,7 +71,7 @@ export function RecorderNotices({ state }: { state: RecorderState }) {
 }
 
 const styles = StyleSheet.create({
-  notices: { alignSelf: 'stretch', gap: spacing.md, minHeight: 124 },
+  notices: { alignSelf: 'stretch', gap: spacing.md, minHeight: 112 },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   hintText: { flexShrink: 1 },
 });

@@ -13,7 +13,7 @@ function writeWavFile(filePath: string, chunks: Iterable<Int16Array>): void {
   writeFileSync(filePath, createWavHeader(0, FORMAT));
   let dataBytes = 0;
   for (const chunk of chunks) {
-    appendFileSync(filePath, chunk);
+    appendFileSync(filePath, new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.byteLength));
     dataBytes += chunk.byteLength;
   }
   const descriptor = openSync(filePath, 'r+');

@@ -1,0 +1,42 @@
+import type { Turn } from '../../src/core/chat/Turn';
+import type { Session } from '../../src/core/openSession';
+import type { Article } from '../retrieval/readSquadFile';
+import { importArticles } from './importArticles';
+import { computeRate, sampleEvenly } from './sampling';
+import { containsAnswer } from './textMetrics';
+
+const CITATION_MARKER = /\[\d+\]/g;
+
+/** Asks each question in a new thread, over a library of all `articles` that is fully embedded. */
+export async function evaluateAnswers(
+  { context, services }: Session,
+  articles: readonly Article[],
+  limit: number,
+) {
+  const sourceIds = await importArticles(services, articles);
+  await context.tasks.waitUntilIdle();
+  const questions = articles.flatMap(({ body, questions }, articleIndex) =>
+    questions.map(({ text, answers }) => ({
+      text,
+      sourceId: sourceIds[articleIndex]!,
+      expectedAnswers: answers.map(({ start, end }) => body.slice(start, end)),
+    })),
+  );
+
+  const results: { status: Turn['status']; isCorrect: boolean; isSourceCited: boolean }[] = [];
+  for (const { text, sourceId, expectedAnswers } of sampleEvenly(questions, limit)) {
+    const outcome = await services.chat.askQuestion({ text });
+    if (!outcome.ok) throw new Error(`The question (${text}) was refused: ${outcome.code}`);
+    const { status, answer, citedSourceIds } = outcome.value;
+    const answerText = answer.replace(CITATION_MARKER, ' ');
+    const isCorrect = expectedAnswers.some((expectedAnswer) => containsAnswer(answerText, expectedAnswer));
+    results.push({ status, isCorrect, isSourceCited: citedSourceIds.includes(sourceId) });
+  }
+  return {
+    questionCount: results.length,
+    answerAccuracy: computeRate(results, ({ isCorrect }) => isCorrect),
+    citationAccuracy: computeRate(results, ({ isSourceCited }) => isSourceCited),
+    refusalRate: computeRate(results, ({ status }) => status === 'nothing_found'),
+    failureRate: computeRate(results, ({ status }) => status === 'failed'),
+  };
+}

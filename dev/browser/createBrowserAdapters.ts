@@ -56,7 +56,7 @@ export function createBrowserAdapters({ getValues }: Controls) {
     deviceInfo: createFakeDeviceInfo({ locales: [...navigator.languages] }),
     embedder: createFakeEmbedder(),
     errorReporter: { report: (error, operationName) => console.error(operationName, error) },
-    filePicker: createFileInputPicker(),
+    filePicker: createFileInputPicker(fileStore),
     fileStore,
     haptics: createFakeHaptics(),
     idGenerator: { createId: (): string => crypto.randomUUID() },

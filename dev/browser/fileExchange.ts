@@ -26,7 +26,7 @@ function showFileInput(kinds: readonly FileKind[], multiple: boolean): Promise<E
 }
 
 /** Opens the browser's file dialog, unless a selection is preset. */
-export function createFileInputPicker() {
+export function createFileInputPicker(fileStore: FileStore) {
   let nextSelection: ExternalFile[] | 'permission_denied' | null = null;
 
   async function pickFiles(kinds: readonly FileKind[], allowsMultiple: boolean) {
@@ -38,6 +38,10 @@ export function createFileInputPicker() {
   const picker: FilePicker = {
     pickFiles: (kinds, { allowsMultiple }) => pickFiles(kinds, allowsMultiple),
     pickFromPhotoLibrary: (kind) => pickFiles([kind], true),
+    pickSaveDirectory: async () => ({
+      saveFile: async (path) =>
+        downloadFile(await fileStore.getUri(path), path.slice(path.lastIndexOf('/') + 1)),
+    }),
     takePhoto: async () =>
       nextSelection === 'permission_denied' ? nextSelection : pickFiles(['image'], false),
   };

@@ -8,7 +8,7 @@ const PROJECT_DIRECTORY = resolve(__dirname, '../../..');
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const path = (process.env.PATH ?? '')
+  const path = String(process.env.PATH)
     .split(delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => join(directory, name)))
     .find(existsSync);

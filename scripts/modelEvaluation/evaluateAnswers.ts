@@ -1,11 +1,10 @@
+import { removeMarkers } from '../../src/core/chat/citationMarkers';
 import type { Turn } from '../../src/core/chat/Turn';
 import type { Session } from '../../src/core/openSession';
 import type { Article } from '../retrieval/readSquadFile';
 import { importArticles } from './importArticles';
 import { computeRate, sampleEvenly } from './sampling';
 import { containsAnswer } from './textMetrics';
-
-const CITATION_MARKER = /\[\d+\]/g;
 
 /** Asks each question in a new thread, over a library of all `articles` that is fully embedded. */
 export async function evaluateAnswers(
@@ -28,7 +27,7 @@ export async function evaluateAnswers(
     const outcome = await services.chat.askQuestion({ text });
     if (!outcome.ok) throw new Error(`The question (${text}) was refused: ${outcome.code}`);
     const { status, answer, citedSourceIds } = outcome.value;
-    const answerText = answer.replace(CITATION_MARKER, ' ');
+    const answerText = removeMarkers(answer);
     const isCorrect = expectedAnswers.some((expectedAnswer) => containsAnswer(answerText, expectedAnswer));
     results.push({ status, isCorrect, isSourceCited: citedSourceIds.includes(sourceId) });
   }

@@ -20,7 +20,7 @@ import { evaluateRelevance } from './evaluateRelevance';
 import { evaluateSpeech } from './evaluateSpeech';
 import { sampleEvenly } from './sampling';
 
-export interface EvaluationOptions {
+interface EvaluationOptions {
   modelDirectory: string;
   dataDirectory: string;
   /** The most clips, articles, questions or sentences per measure and language. */

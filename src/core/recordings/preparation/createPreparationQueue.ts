@@ -9,6 +9,8 @@ import { prepareRecording } from './prepareRecording';
 
 export type PreparationFailureCode = 'insufficient_storage' | 'preparation_failed';
 
+const KEEP_AWAKE_TAG = 'recording preparation';
+
 /** Prepares the recordings whose `audioStatus` is `preparing`, oldest first. Their rows are the durable queue. */
 export function createPreparationQueue(context: CoreContext) {
   const { adapters, db, store, tasks } = context;
@@ -30,6 +32,8 @@ export function createPreparationQueue(context: CoreContext) {
   async function runJob(recording: Recording, controller: AbortController): Promise<void> {
     activeJob = { recordingId: recording.id, controller };
     try {
+      // A job starts over after backgrounding, so auto-lock would keep a long recording from ever finishing.
+      await adapters.keepAwake.activate(KEEP_AWAKE_TAG);
       await prepareRecording(context, recording, controller.signal);
     } catch (error) {
       if (controller.signal.aborted) return;
@@ -38,6 +42,7 @@ export function createPreparationQueue(context: CoreContext) {
       store.set(failuresAtom, (failures) => ({ ...failures, [recording.id]: code }));
     } finally {
       activeJob = null;
+      await adapters.keepAwake.deactivate(KEEP_AWAKE_TAG);
     }
   }
 

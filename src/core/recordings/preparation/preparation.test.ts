@@ -126,6 +126,19 @@ test('leaves no file when the recording is deleted during its remux', async () =
   expect(await listAudioFiles(app)).toEqual([]);
 });
 
+test('keeps the screen awake only while it works', async () => {
+  const app = await createAppWithUnprepared(await createWavFile());
+  const { audioDecoder, keepAwake } = app.adapters;
+  const activeTagCounts = [];
+  jest
+    .spyOn(audioDecoder, 'decode')
+    .mockImplementation(async () => void activeTagCounts.push(keepAwake.activeTags.size));
+
+  await app.prepare();
+
+  expect([...activeTagCounts, keepAwake.activeTags.size]).toEqual([1, 0]);
+});
+
 test('stores a waveform scaled to its loudest level', async () => {
   const app = await createAppWithUnprepared(await createWavFile());
 

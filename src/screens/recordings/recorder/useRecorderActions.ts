@@ -39,7 +39,11 @@ export function useRecorderActions() {
   }).run;
 
   const stop = useAction(async () => {
-    const outcome = await recorder.stop();
+    const outcome = await recorder.stop().catch((error: unknown) => {
+      // The microphone is released, and the next launch recovers the recording.
+      leaveScreen();
+      throw error;
+    });
     if (!outcome.ok) {
       showFailure(outcome.code);
       return leaveScreen();

@@ -3,7 +3,8 @@ const UNIT_TEST = '\\.test\\.tsx?$';
 /** A directory imports only from the rows below its own. */
 const APP_ROWS = [['app'], ['screens'], ['components'], ['state'], ['ui'], ['i18n'], ['core'], ['ports']];
 const CORE_ROWS = [
-  ['backup', 'chat', 'highlights', 'playback', 'sharing', 'transcription', 'transcripts', 'translation'],
+  ['backup'],
+  ['chat', 'highlights', 'playback', 'sharing', 'transcription', 'transcripts', 'translation'],
   ['recordings'],
   ['knowledge'],
   ['search'],

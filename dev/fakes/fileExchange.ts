@@ -6,13 +6,19 @@ import { createListeners } from './listeners';
 
 export function createFakeFilePicker() {
   let nextSelection: ExternalFile[] = [];
+  const savedPaths: string[] = [];
   const takeSelection = async () => nextSelection.splice(0);
   const picker: FilePicker = {
     pickFiles: takeSelection,
     pickFromPhotoLibrary: takeSelection,
+    pickSaveDirectory: async () => ({ saveFile: async (path) => void savedPaths.push(path) }),
     takePhoto: takeSelection,
   };
-  return { ...picker, setNextSelection: (files: ExternalFile[]) => void (nextSelection = [...files]) };
+  return {
+    ...picker,
+    savedPaths,
+    setNextSelection: (files: ExternalFile[]) => void (nextSelection = [...files]),
+  };
 }
 
 export function createFakeShareReceiver() {

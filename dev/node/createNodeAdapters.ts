@@ -25,7 +25,7 @@ import {
 } from '../fakes/systemServices';
 import { createFakeVoiceActivityDetector } from '../fakes/voiceActivityDetector';
 import { createFakeZipArchiver } from '../fakes/zipArchiver';
-import { createLibsqlOpener } from './libsqlConnection';
+import { createNodeSqlOpener } from './nodeSqlConnection';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodePdfTextExtractor } from './nodePdfTextExtractor';
 
@@ -60,7 +60,7 @@ export function createNodeAdapters(rootDirectory: string) {
     languageModel: createFakeLanguageModel(),
     modelSource: createFakeModelSource({ networkMonitor }),
     networkMonitor,
-    openSqlConnection: createLibsqlOpener(fileStore.resolvePath),
+    openSqlConnection: createNodeSqlOpener(fileStore.resolvePath),
     pdfTextExtractor: createNodePdfTextExtractor(fileStore),
     purchaseGateway: createFakePurchaseGateway({ clock, keyValueStore }),
     shareReceiver: createFakeShareReceiver(),

@@ -23,10 +23,10 @@ test.each([
 });
 
 test.each([
-  [885_098, '886 KB'],
-  [999_999, '1 MB'],
-  [999_900_000, '1 GB'],
-  [1_746_560_544, '1.7 GB'],
+  [885_098, '886\u00a0KB'],
+  [999_999, '1\u00a0MB'],
+  [999_900_000, '1\u00a0GB'],
+  [1_746_560_544, '1.7\u00a0GB'],
 ])('formats %i bytes as %s', (sizeBytes, expected) => {
   expect(formatters.formatBytes(sizeBytes)).toBe(expected);
 });

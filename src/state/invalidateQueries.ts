@@ -15,7 +15,8 @@ const PER_ENTITY_TOPICS: readonly unknown[] = [
 
 /** The other topics whose queries also read the data that changed. */
 const DEPENDENT_TOPICS: Partial<Record<ChangeTopic, readonly ChangeTopic[]>> = {
-  sources: ['categories', 'threads', 'messages', 'recordings'],
+  sources: ['categories', 'threads', 'messages', 'recordings', 'backups'],
+  recordings: ['backups'],
   categories: ['sources', 'threads'],
   searchIndex: ['sources'],
   messages: ['threads'],

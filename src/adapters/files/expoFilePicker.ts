@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -52,6 +53,16 @@ export const expoFilePicker: FilePicker = {
         shouldDownloadFromNetwork: true,
       }),
     ),
+  async pickSaveDirectory() {
+    try {
+      const directory = await Directory.pickDirectoryAsync();
+      return { saveFile: (path) => new File(Paths.document, path).copy(directory) };
+    } catch (error) {
+      // Both platforms reject on cancellation, with different codes and this phrase.
+      if (String(error).includes('cancelled by the user')) return null;
+      throw error;
+    }
+  },
   async takePhoto() {
     const { granted } = await requestCameraPermissionsAsync();
     return granted ? describeAssets(await launchCameraAsync({ mediaTypes: 'images' })) : 'permission_denied';

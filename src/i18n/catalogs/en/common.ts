@@ -26,7 +26,7 @@ export const common = {
     left: 'About {{duration}} left',
     underMinuteLeft: 'Less than a minute left',
   },
-  size: { kilobytes: '{{size}} KB', megabytes: '{{size}} MB', gigabytes: '{{size}} GB' },
+  size: { kilobytes: '{{size}}\u00a0KB', megabytes: '{{size}}\u00a0MB', gigabytes: '{{size}}\u00a0GB' },
   unsavedChanges: {
     title: 'Save your changes?',
     message: 'Your changes will be lost if you leave without saving.',

@@ -3,6 +3,7 @@ import type { InferenceScheduler } from '../models/InferenceScheduler';
 import type { SearchService } from '../search/createSearchService';
 import type { Passage } from '../search/Passage';
 import type { ActiveAnswer } from './activeAnswers';
+import { removeMarkers } from './citationMarkers';
 import { completePrompt, retryAfterInterruption } from './completePrompt';
 import { loadHistory, type QuestionContext } from './history';
 import { CLOSEST_PASSAGE_COUNT, MAX_ANSWER_TOKEN_COUNT, PASSAGE_TOKEN_BUDGET } from './limits';
@@ -56,6 +57,8 @@ export async function generateAnswer(
 
   const summarySourceId = task === 'answer' && (await findSummarySourceId(db, request, passages));
   if (summarySourceId) {
+    // A source that is still being indexed has only some of its passages.
+    await search.indexSource(summarySourceId);
     const sourcePassages = await search.listSourcePassages(summarySourceId);
     return summarizeSource(inference, { question, passages: sourcePassages, activeAnswer, signal });
   }
@@ -72,7 +75,6 @@ export async function generateAnswer(
   });
   const answer = parseOutput(output, promptPassages);
   if (!answer) return declineWith(passages);
-  if (!/[\p{L}\p{N}]/u.test(answer.text.replace(/\[\d+\]/g, '')))
-    return { status: 'failed', text: '', passages: [] };
+  if (!/[\p{L}\p{N}]/u.test(removeMarkers(answer.text))) return { status: 'failed', text: '', passages: [] };
   return { ...answer, status: isTruncated ? 'truncated' : 'answered' };
 }

@@ -4,8 +4,8 @@ import { foldText } from '../text/foldText';
 // The patterns match folded text: lower case, without diacritics or punctuation.
 const SUMMARY_PATTERNS = [
   /\b(summari[sz]e|sum (it |this )?up|recap|tl ?dr|an? (\w+ )?(summary|overview)|summary of|(main|key) (points|ideas|takeaways))\b|^summary( please)?$|^what( is| s) (this|it)( \w+)? about$/,
-  /\b(resum(e|ir|a|eme|elo|ela|en)|(puntos|ideas) (principales|clave))\b|^de que (se )?trata\b/,
-  /\b(resum(e|er|ez)|synthetise[rz]?|une synthese|(points|idees) (cles|principa(ux|les)))\b|^de quoi (ca )?parle\b/,
+  /^(por favor )?resum[ae]\b|\b(resum(ir|eme|elo|ela|en)|(puntos|ideas) (principales|clave))\b|^de que (se )?trata\b/,
+  /^(s il (te|vous) plait )?resume\b|\b(resume[rz]|(un|le|bref|court) resume|synthetise[rz]?|une synthese|(points|idees) (cles|principa(ux|les)))\b|^de quoi (ca )?parle\b/,
   /\bfass(e|t|en)?\b.* zusammen\b|\b(zusammen(zu)?fass(en|ung)|wichtigsten punkte|kernaussagen)\b|^worum geht/,
   /要約|まとめて|概要|要点/,
   /요약|정리해|핵심 내용/,

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LoadErrorState } from '../../components/LoadErrorState';
-import { ModelSetupPrompt } from '../../components/ModelSetupPrompt';
 import { isSameScope } from '../../core/chat/threadStore';
 import type { SearchScope } from '../../core/search/SearchScope';
 import { useThread, useTurns } from '../../state/queries/chat';
@@ -15,7 +14,6 @@ import { LoadingState } from '../../ui/LoadingState';
 import { NavigationHeader } from '../../ui/NavigationHeader';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
-import { spacing } from '../../ui/tokens';
 import { Composer } from './composer/Composer';
 import { ScopeOptions } from './composer/ScopeOptions';
 import { NewThreadSuggestions } from './NewThreadSuggestions';
@@ -70,7 +68,6 @@ export function ConversationScreen(props: ScreenProps<'Conversation'>) {
   return (
     <Screen background="surface" header={header}>
       <View style={styles.content}>{renderContent()}</View>
-      <ModelSetupPrompt set="language" style={styles.modelPrompt} />
       <Composer
         threadId={threadId}
         scope={scope}
@@ -92,7 +89,4 @@ export function ConversationScreen(props: ScreenProps<'Conversation'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-  modelPrompt: { marginHorizontal: spacing.md, marginVertical: spacing.xs },
-});
+const styles = StyleSheet.create({ content: { flex: 1 } });

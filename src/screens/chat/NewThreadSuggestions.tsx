@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LoadErrorState } from '../../components/LoadErrorState';
+import { ModelSetupPrompt } from '../../components/ModelSetupPrompt';
 import type { Source } from '../../core/knowledge/sourceQueries';
 import type { SearchScope } from '../../core/search/SearchScope';
 import { useNewestSource } from '../../state/queries/chat';
@@ -99,6 +100,7 @@ export function NewThreadSuggestions({ scope, onAsk }: SuggestionsProps) {
           }
         />
       )}
+      <ModelSetupPrompt set="language" style={styles.modelPrompt} />
     </ScrollView>
   );
 }
@@ -114,4 +116,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   suggestionText: { flex: 1 },
+  modelPrompt: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
 });

@@ -10,6 +10,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import type { RowPosition } from '../../ui/rowPosition';
 import { SwipeableRow } from '../../ui/SwipeableRow';
+import { Text } from '../../ui/Text';
 import { useScopeLabel } from './useScopeLabel';
 
 interface ThreadRowProps extends RowPosition {
@@ -30,7 +31,11 @@ export function ThreadRow({ thread, onOpenMenu, onDelete, ...position }: ThreadR
       <ListRow
         {...position}
         title={thread.title}
-        subtitle={t('chat.thread.subtitle', { scope: label, day: formatDay(thread.updatedAt) })}
+        subtitle={
+          <Text variant="secondary" color="secondaryText" numberOfLines={1}>
+            {t('chat.thread.subtitle', { scope: label, day: formatDay(thread.updatedAt) })}
+          </Text>
+        }
         leading={<IconTile icon={isScoped ? icon : MessageCircle} tone={isDeleted ? 'neutral' : 'accent'} />}
         onPress={() => navigation.navigate('Conversation', { threadId: thread.id })}
         onLongPress={onOpenMenu}

@@ -1,8 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { ModelSetupPrompt } from '../../components/ModelSetupPrompt';
 import type { Turn } from '../../core/chat/Turn';
 import type { SearchScope } from '../../core/search/SearchScope';
+import { spacing } from '../../ui/tokens';
 import { LastQuestionNotice } from './LastQuestionNotice';
 import { TurnView } from './TurnView';
 import type { QuestionActions } from './useQuestionActions';
@@ -33,7 +35,12 @@ export function TurnList({ turns, scope, actions, onLoadOlder }: TurnListProps) 
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={LastQuestionNotice}
+      ListHeaderComponent={
+        <>
+          <LastQuestionNotice />
+          <ModelSetupPrompt set="language" style={styles.modelPrompt} />
+        </>
+      }
       onEndReached={onLoadOlder}
       renderItem={({ item, index }) => (
         <TurnView turn={item} scope={scope} actions={index === 0 ? actions : undefined} />
@@ -42,5 +49,8 @@ export function TurnList({ turns, scope, actions, onLoadOlder }: TurnListProps) 
   );
 }
 
-// In an inverted list, flex-end puts a short thread at the top.
-const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'flex-end' } });
+const styles = StyleSheet.create({
+  // In an inverted list, flex-end puts a short thread at the top.
+  content: { flexGrow: 1, justifyContent: 'flex-end' },
+  modelPrompt: { marginHorizontal: spacing.xl, marginBottom: spacing.sm },
+});

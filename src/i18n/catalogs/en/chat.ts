@@ -8,7 +8,7 @@ export const chat = {
     action: 'Ask a question',
   },
   thread: {
-    subtitle: '{{scope}} · {{day}}',
+    subtitle: '{{day}} · {{scope}}',
     options: 'Options for {{title}}',
     renameTitle: 'Rename chat',
     titleLabel: 'Title',
@@ -25,8 +25,8 @@ export const chat = {
     addSource: 'Go to Knowledge',
     summarizeThis: 'Summarize this source',
     summarizeTitle: 'Summarize “{{title}}”',
-    askTopic: 'What does this source say about {{topic}}?',
-    askTopicInAll: 'What do my sources say about {{topic}}?',
+    askTopic: 'What does this source say about “{{topic}}”?',
+    askTopicInAll: 'What do my sources say about “{{topic}}”?',
   },
   composer: {
     placeholder: 'Ask your knowledge base',
@@ -86,7 +86,7 @@ export const chat = {
     showAll: 'Show all {{total}} passages',
   },
   quota: {
-    title: "That was today's last free question",
+    title: 'No free questions left today',
     message: 'You get {{limit}} more at midnight.',
     action: 'See Pro',
   },

@@ -61,6 +61,8 @@ export function InlineTokens({ tokens, weight }: { tokens: AnswerToken[]; weight
       case 'link':
         return <InlineTokens key={index} tokens={getChildTokens(token)} weight={weight} />;
       case 'text':
+        // A no-break space keeps a chip on the line of its word.
+        return tokens[index + 1]?.type === 'citation' ? token.text.replace(/ $/, '\u00a0') : token.text;
       case 'escape':
       case 'image':
         return token.text;

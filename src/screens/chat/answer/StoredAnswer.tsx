@@ -19,7 +19,7 @@ function AnswerNotice({ turn, onRetry }: StoredAnswerProps) {
   const action = onRetry && { label: t('common.retry'), onPress: onRetry };
   switch (turn.status) {
     case 'stopped':
-      return <Notice tone="neutral" icon={CircleStop} message={t('chat.answer.stopped')} action={action} />;
+      return <Notice tone="info" icon={CircleStop} message={t('chat.answer.stopped')} action={action} />;
     case 'interrupted':
       return <Notice tone="warning" message={t('chat.answer.interrupted')} action={action} />;
     case 'failed':

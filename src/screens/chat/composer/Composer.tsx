@@ -1,7 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Globe from 'lucide-react-native/icons/globe';
 import Square from 'lucide-react-native/icons/square';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +19,7 @@ import type { QuestionActions } from '../useQuestionActions';
 import { useScopeLabel } from '../useScopeLabel';
 import { useDraft } from './useDraft';
 import { useWebSearch } from './useWebSearch';
+import { WebSearchToggle } from './WebSearchToggle';
 
 interface ComposerProps {
   threadId: string | undefined;
@@ -75,13 +75,7 @@ export function Composer({ threadId, scope, onStop, onAsk, onChangeScope }: Comp
               onPress={onChangeScope}
               style={styles.scopeChip}
             />
-            <Chip
-              icon={Globe}
-              label={t('chat.composer.searchWeb')}
-              selected={webSearch.isEnabled}
-              onPress={webSearch.toggle}
-              style={styles.webChip}
-            />
+            <WebSearchToggle isEnabled={webSearch.isEnabled} onToggle={webSearch.toggle} />
           </View>
           {onStop && !webSearch.isEnabled ? (
             <IconButton
@@ -133,5 +127,4 @@ const styles = StyleSheet.create({
   },
   chips: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   scopeChip: { flexShrink: 1 },
-  webChip: { maxWidth: '55%' },
 });

@@ -1,0 +1,85 @@
+import type { Turn } from '../../src/core/chat/Turn';
+import type { SearchScope } from '../../src/core/search/SearchScope';
+import { createTestServices, type TestServices } from './createTestServices';
+import { waitUntil } from './models';
+
+export const BUDGET_NOTE = {
+  title: 'Budget',
+  body: 'The project starts in May. The budget is 40,000 euros.',
+};
+export const BUDGET_QUESTION = 'How large is the budget?';
+
+interface Note {
+  title: string;
+  body: string;
+  categoryId?: string;
+}
+
+interface Target {
+  threadId?: string;
+  scope?: SearchScope;
+}
+
+export async function createNote({ services }: TestServices, note: Note): Promise<string> {
+  const outcome = await services.knowledge.createNote(note);
+  if (!outcome.ok) throw new Error(`Creating note (${note.title}) failed with code (${outcome.code})`);
+  return outcome.value.sourceId;
+}
+
+export async function createCategory({ services }: TestServices, name: string): Promise<string> {
+  const outcome = await services.knowledge.createCategory(name);
+  if (!outcome.ok) throw new Error(`Creating category (${name}) failed with code (${outcome.code})`);
+  return outcome.value.categoryId;
+}
+
+/** Starts the services with the models and `BUDGET_NOTE`. */
+export async function createChatServices() {
+  const testServices = await createTestServices();
+  return { ...testServices, sourceId: await createNote(testServices, BUDGET_NOTE) };
+}
+
+export async function askQuestion(
+  { services }: TestServices,
+  text: string,
+  target: Target = {},
+): Promise<Turn> {
+  const outcome = await services.chat.askQuestion({ text, ...target });
+  if (!outcome.ok) throw new Error(`Asking text (${text}) failed with code (${outcome.code})`);
+  return outcome.value;
+}
+
+/** Asks in one thread, one question after another. */
+export async function askQuestions(testServices: TestServices, texts: string[]): Promise<Turn[]> {
+  const turns: Turn[] = [];
+  for (const text of texts)
+    turns.push(await askQuestion(testServices, text, { threadId: turns[0]?.threadId }));
+  return turns;
+}
+
+/** Asks, and resolves while the model is suspended before the word at `wordIndex`. */
+export async function startHeldAnswer(testServices: TestServices, wordIndex = 0, text = BUDGET_QUESTION) {
+  const { adapters, services } = testServices;
+  const releaseModel = adapters.languageModel.holdCompletions(wordIndex);
+  const requestCount = adapters.languageModel.requests.length;
+  let threadId = '';
+  const outcome = services.chat.askQuestion({ text, onStored: (id) => (threadId = id) });
+  await waitUntil(() => adapters.languageModel.requests.length > requestCount);
+  return { threadId, outcome, releaseModel };
+}
+
+export async function getNewestTurn({ services }: TestServices, threadId: string): Promise<Turn | undefined> {
+  return (await services.chat.listTurns(threadId)).turns[0];
+}
+
+export function listPrompts({ adapters }: TestServices): string[] {
+  return adapters.languageModel.requests.map(({ messages }) => messages.map(({ text }) => text).join('\n'));
+}
+
+export async function getQuestionCount({ services }: TestServices): Promise<number> {
+  return (await services.billing.getDailyUsage()).chatQuestions;
+}
+
+export async function grantPermanentPro({ adapters, services }: TestServices): Promise<void> {
+  adapters.purchaseGateway.grantPermanent();
+  await services.billing.restorePurchases();
+}

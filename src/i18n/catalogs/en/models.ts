@@ -21,20 +21,20 @@ export const models = {
     speech: {
       name: 'Speech',
       purpose: 'Transcripts',
-      needed: 'Download Speech to turn audio into text.',
+      needed: 'Download the speech model to turn audio into text.',
       deleteMessage: 'You cannot transcribe until you download it again. Your transcripts are kept.',
     },
     language: {
       name: 'Language',
       purpose: 'Chat, highlights, translation',
-      needed: 'Download Language for answers, highlights and translations.',
+      needed: 'Download the language model for answers, highlights and translations.',
       deleteMessage:
         'Chat, highlights, translation and text in images stop until you download it again. Your content is kept.',
     },
     imageText: {
       name: 'Text in images',
       purpose: 'Photos and slides',
-      needed: 'Download Text in images to read photos and slides.',
+      needed: 'Download one more model to read the text in photos and slides.',
       deleteMessage: 'New images are not read until you download it again. Text already read is kept.',
     },
   },

@@ -65,6 +65,10 @@ export function createFakeAudioPlayer({ clock, fileStore }: { clock: Clock; file
   return {
     ...player,
     getState: () => ({ track, positionMs, rate, isPlaying: cancelTimer !== null }),
+    failTrack(errorMessage: string): void {
+      stopTimer();
+      listeners.notify({ positionMs, isPlaying: false, hasEnded: false, errorMessage });
+    },
     finishTrack(): void {
       stopTimer();
       notifyStatus(true);

@@ -4,6 +4,8 @@ export interface PlayerStatus {
   positionMs: number;
   isPlaying: boolean;
   hasEnded: boolean;
+  /** Set when playback broke off. The track must be loaded again. */
+  errorMessage?: string;
 }
 
 /** Plays one `FileStore` file at a time, in the background too. */

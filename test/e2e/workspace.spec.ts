@@ -46,6 +46,52 @@ test('"Back to playback" returns to the current paragraph after scrolling away',
   await expect(getButton(page, CURRENT_PARAGRAPH)).toBeInViewport();
 });
 
+test.describe('a transcript of 540 paragraphs', () => {
+  test.beforeEach(async ({ app }) => {
+    const recordingId = await importLecture(app, { isTranscribed: false });
+    await app.evaluate(async ({ context: { db } }, id) => {
+      const rows = Array.from({ length: 540 }, (_, index) => ({
+        id: `paragraph-${index}`,
+        recordingId: id,
+        revision: 0,
+        index,
+        startMs: index * 200,
+        endMs: index * 200 + 200,
+        text: `Number ${index}. ${'Sleep helps us to remember. '.repeat(3 + (index % 9))}`,
+        segments: '[]',
+      }));
+      await db.insertInto('paragraphs').values(rows).execute();
+      await db
+        .updateTable('recordings')
+        .set({ transcriptStatus: 'done', playbackPositionMs: 80_000 })
+        .execute();
+    }, recordingId);
+  });
+
+  test('opens at the remembered position', async ({ page }) => {
+    await openWorkspace(page);
+
+    await expect(getButton(page, /^Current paragraph, 1:20\. Number 400\./)).toBeInViewport({ ratio: 0.5 });
+  });
+
+  test('keeps the current paragraph in view when editing starts', async ({ page }) => {
+    await openWorkspace(page);
+
+    await getButton(page, 'Edit transcript').click();
+
+    await expect(page.getByLabel('Paragraph at 1:20').filter({ hasText: 'Number 400.' })).toBeInViewport();
+  });
+
+  test('scrolls to a distant match', async ({ page }) => {
+    await openWorkspace(page);
+    await getButton(page, 'Find in transcript').click();
+
+    await page.getByRole('searchbox', { name: 'Find in transcript' }).fill('Number 37.');
+
+    await expect(page.getByText('Number 37.', { exact: true })).toBeInViewport();
+  });
+});
+
 test('unsaved text survives a kill', async ({ app, page }) => {
   const recordingId = await openTranscribedLecture({ app, page });
   await getButton(page, 'Edit transcript').click();

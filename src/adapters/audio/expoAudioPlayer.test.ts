@@ -130,7 +130,7 @@ test.each([
   ['seconds', { currentTime: 12.6399999 }, { positionMs: 12_640 }],
   ['waiting for data', { timeControlStatus: 'waitingToPlayAtSpecifiedRate' }, { isPlaying: true }],
   ['the end', { didJustFinish: true, timeControlStatus: 'playing' }, { isPlaying: false, hasEnded: true }],
-  ['an error', { error: 'Source error', playing: true }, { isPlaying: false }],
+  ['an error', { error: 'Source error', playing: true }, { isPlaying: false, errorMessage: 'Source error' }],
 ])('translates a status with %s', async (_, nativeStatus, expectedStatus) => {
   const { native, statuses, loadTrack } = createPlayer();
   await loadTrack();

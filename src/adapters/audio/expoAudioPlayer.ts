@@ -35,6 +35,7 @@ function describeStatus(status: AudioStatus): PlayerStatus {
     isPlaying:
       !status.didJustFinish && !status.error && (status.playing || status.timeControlStatus !== 'paused'),
     hasEnded: status.didJustFinish,
+    errorMessage: status.error ?? undefined,
   };
 }
 

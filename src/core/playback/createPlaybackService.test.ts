@@ -149,6 +149,16 @@ test('pausing another recording leaves this one playing', async () => {
   expect(player.getState().isPlaying).toBe(true);
 });
 
+test('an error during playback sets the status to failed', async () => {
+  const { playback, player, adapters, getState } = await openRecording();
+  await playback.play();
+
+  player.failTrack('Decoder failed');
+  adapters.errorReporter.takeErrors();
+
+  expect(getState()).toMatchObject({ status: 'failed', isPlaying: false });
+});
+
 describe('a file that cannot be loaded', () => {
   async function openMissingFile() {
     const testServices = await createTestServices({ hasModels: false });

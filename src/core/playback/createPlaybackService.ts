@@ -34,12 +34,14 @@ export function createPlaybackService(
     store.set(stateAtom, (state) => state && { ...state, ...fields });
   }
 
+  function handleError(error: unknown): void {
+    updateState({ status: 'failed', isPlaying: false });
+    adapters.errorReporter.report(error, 'playback');
+  }
+
   function enqueueCommand(command: () => Promise<void>): Promise<void> {
     if (tasks.shutdownSignal.aborted) return lastCommand;
-    lastCommand = lastCommand.then(command).catch((error: unknown) => {
-      updateState({ status: 'failed', isPlaying: false });
-      adapters.errorReporter.report(error, 'playback');
-    });
+    lastCommand = lastCommand.then(command).catch(handleError);
     tasks.run('playback command', () => lastCommand);
     return lastCommand;
   }
@@ -111,6 +113,8 @@ export function createPlaybackService(
 
   function handleStatus(status: PlayerStatus): void {
     if (!track || !isReady()) return;
+    if (status.errorMessage)
+      return handleError(new Error(`Playing ${track.filePath}: ${status.errorMessage}`));
     if (status.isPlaying !== isPlaying()) updateState({ isPlaying: status.isPlaying });
     // The lock screen and a headset start the player without a command.
     if (status.isPlaying && store.get(isBlockedAtom)) void pause();

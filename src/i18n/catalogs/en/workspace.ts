@@ -66,6 +66,9 @@ export const workspace = {
     keep: 'Keep it',
     failedTitle: 'Transcription stopped',
     finished: 'Transcription finished',
+    noTextTitle: 'No text yet',
+    noTextMessage: 'The audio is safe, and you can still listen to it.',
+    preparationFailed: "Couldn't prepare the audio",
   },
   paragraph: {
     label: '{{time}}. {{text}}',
@@ -126,8 +129,8 @@ export const workspace = {
     update: 'Update knowledge base',
     added: 'In knowledge base',
     pickerMessage: 'Chat can then answer from this transcript and cite the exact moment.',
-    addedToast: 'Added to knowledge base',
-    updatedToast: 'Knowledge base updated',
+    addedMessage: 'Added to knowledge base',
+    updatedMessage: 'Knowledge base updated',
   },
   export: {
     copy: 'Copy transcript',

@@ -16,7 +16,7 @@ import { WorkspaceHeader } from './header/WorkspaceHeader';
 import { HighlightsTab } from './highlights/HighlightsTab';
 import { PlayerBar } from './player/PlayerBar';
 import { TranscriptTab } from './transcript/TranscriptTab';
-import { ArrivingTextPlaceholder } from './transcription/ArrivingTextPlaceholder';
+import { EmptyJobTranscript } from './transcription/EmptyJobTranscript';
 import { JobStatus } from './transcription/JobStatus';
 import { TranscribePanel } from './transcription/TranscribePanel';
 import { useCompletionAnnouncement } from './transcription/useCompletionAnnouncement';
@@ -63,7 +63,7 @@ export function Workspace({
     if (hasTranscript)
       return <TranscriptTab {...{ recordingId, paragraphs, positionMsAtom, isFinished, editor, find }} />;
     if (!job) return <TranscribePanel recordingId={recordingId} status={transcriptStatus} />;
-    return job.failureCode ? null : <ArrivingTextPlaceholder />;
+    return <EmptyJobTranscript hasFailed={job.failureCode !== null} />;
   }
 
   return (

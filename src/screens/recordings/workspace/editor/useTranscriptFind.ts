@@ -90,7 +90,10 @@ export function useTranscriptFind({ paragraphs, edits, params, onEdit }: FindInp
     isWholeWord,
     matchCount: matches.length,
     activeIndex,
-    activeMatch,
+    activeLocation: activeMatch && {
+      paragraphIndex: activeMatch.paragraphIndex,
+      fraction: activeMatch.start / (texts[activeMatch.paragraphIndex]?.length ?? 1),
+    },
     markedRanges,
     open: (positionMs: number) => setState(createState(paragraphs, '', positionMs)),
     close: () => setState(null),

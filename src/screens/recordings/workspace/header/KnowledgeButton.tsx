@@ -10,15 +10,14 @@ import { useKnowledgeStatus } from '../../../../state/queries/workspace';
 import { useAppNavigation } from '../../../../state/routes';
 import { useAdapters, useServices } from '../../../../state/services';
 import { useAction, useShowFailure } from '../../../../state/useAction';
+import { announce } from '../../../../ui/announce';
 import { Button } from '../../../../ui/Button';
-import { useToast } from '../../../../ui/useToast';
 
 export function KnowledgeButton({ recording: { id, addedSourceId } }: { recording: Recording }) {
   const { t } = useTranslation();
   const { transcripts } = useServices();
   const { haptics } = useAdapters();
   const navigation = useAppNavigation();
-  const showToast = useToast();
   const showFailure = useShowFailure();
   const { data: status } = useKnowledgeStatus(id);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -27,8 +26,7 @@ export function KnowledgeButton({ recording: { id, addedSourceId } }: { recordin
     const outcome = await transcripts.addToKnowledgeBase(id, categoryId);
     if (!outcome.ok) return showFailure(outcome.code);
     haptics.play('success');
-    const message = t(addedSourceId ? 'workspace.knowledge.updatedToast' : 'workspace.knowledge.addedToast');
-    showToast({ message, tone: 'success' });
+    announce(t(addedSourceId ? 'workspace.knowledge.updatedMessage' : 'workspace.knowledge.addedMessage'));
   });
 
   const buttonPropsByStatus = {

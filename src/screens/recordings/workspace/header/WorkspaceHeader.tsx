@@ -10,6 +10,7 @@ import { IconButton } from '../../../../ui/IconButton';
 import { NavigationHeader } from '../../../../ui/NavigationHeader';
 import { Text } from '../../../../ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../ui/tokens';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { KnowledgeButton } from './KnowledgeButton';
 import { MoreButton } from './MoreButton';
 import { ShareButton } from './ShareButton';
@@ -33,10 +34,12 @@ export function WorkspaceHeader({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDay } = useFormatters();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <>
       <NavigationHeader
+        title={isShortScreen ? recording.title : undefined}
         onBack={() => navigation.goBack()}
         actions={
           <>
@@ -49,20 +52,28 @@ export function WorkspaceHeader({
           </>
         }
       />
-      <View style={styles.summary}>
-        <Text heading variant="title" numberOfLines={2}>
-          {recording.title}
-        </Text>
-        <View style={styles.details}>
-          <Text tabular variant="secondary" color="secondaryText">
-            {t('workspace.subtitle', {
-              day: formatDay(recording.createdAt),
-              duration: formatTimestamp(recording.durationMs),
-            })}
+      {isShortScreen ? (
+        isFinished && (
+          <View style={styles.summary}>
+            <KnowledgeButton recording={recording} />
+          </View>
+        )
+      ) : (
+        <View style={styles.summary}>
+          <Text heading variant="title" numberOfLines={2}>
+            {recording.title}
           </Text>
-          {isFinished && <KnowledgeButton recording={recording} />}
+          <View style={styles.details}>
+            <Text tabular variant="secondary" color="secondaryText">
+              {t('workspace.subtitle', {
+                day: formatDay(recording.createdAt),
+                duration: formatTimestamp(recording.durationMs),
+              })}
+            </Text>
+            {isFinished && <KnowledgeButton recording={recording} />}
+          </View>
         </View>
-      </View>
+      )}
     </>
   );
 }

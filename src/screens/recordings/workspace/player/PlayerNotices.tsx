@@ -44,6 +44,12 @@ export function PlayerNotices({ recordingId }: { recordingId: string }) {
 
 const styles = StyleSheet.create({
   notices: { gap: spacing.sm },
-  accuracy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  accuracy: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    marginHorizontal: -spacing.lg,
+  },
   accuracyText: { flexShrink: 1 },
 });

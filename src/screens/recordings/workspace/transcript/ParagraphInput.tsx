@@ -56,7 +56,7 @@ export const ParagraphInput = memo(function ParagraphInput(props: ParagraphInput
         }}
         onBlur={() => setIsFocused(false)}
         onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
-        style={{ minHeight: contentHeight }}
+        style={[styles.input, { minHeight: contentHeight }]}
       />
     </View>
   );
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     pointerEvents: 'none',
   },
+  input: { position: 'relative' },
   timeButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,14 @@ import { I18nextProvider } from 'react-i18next';
 import { createI18n } from '../../../../i18n/createI18n';
 import { TranscriptList } from './TranscriptList';
 
+// The sizes of FlashList's own Jest set-up. Without sizes, every row fits the viewport.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}));
+
 const PARAGRAPH_DURATION_MS = 20_000;
 const THREE_HOURS_MS = 3 * 3_600_000;
 
@@ -26,6 +34,7 @@ async function renderThreeHourTranscript(props = {}) {
     <Provider store={store}>
       <I18nextProvider i18n={createI18n('en')}>
         <TranscriptList
+          isPlaying
           paragraphs={paragraphs}
           positionMsAtom={positionMsAtom}
           onSeek={() => {}}
@@ -45,6 +54,11 @@ async function renderThreeHourTranscript(props = {}) {
   }
 
   return { updatePosition };
+}
+
+function dragList() {
+  const [scrollView] = screen.container.queryAll((element) => element.type === 'RCTScrollView');
+  return fireEvent(scrollView, 'scrollBeginDrag');
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -71,9 +85,18 @@ test('a position update in a 3-hour transcript renders only the two paragraphs t
 test('a drag offers the way back to playback', async () => {
   await renderThreeHourTranscript();
 
-  await fireEvent(screen.getByRole('button', { name: /Paragraph 1\./ }), 'scrollBeginDrag');
+  await dragList();
 
   expect(screen.getByRole('button', { name: 'Back to playback' })).toBeOnTheScreen();
+});
+
+test('a seek to a distant paragraph resumes following', async () => {
+  const { updatePosition } = await renderThreeHourTranscript();
+  await dragList();
+
+  await updatePosition(5 * PARAGRAPH_DURATION_MS);
+
+  expect(screen.queryByRole('button', { name: 'Back to playback' })).not.toBeOnTheScreen();
 });
 
 test('typing offers the way back to playback', async () => {

@@ -15,7 +15,7 @@ import { spacing } from '../../../../ui/tokens';
 import { COMPACT_PLAYER_HEIGHT } from '../player/playerLayout';
 import { ParagraphInput } from './ParagraphInput';
 import { ParagraphRow } from './ParagraphRow';
-import { useFollowPlayback } from './useFollowPlayback';
+import { useFollowPlayback, type MatchLocation } from './useFollowPlayback';
 
 /** A player can land one audio frame before the time that it was asked for. */
 const SEEK_TOLERANCE_MS = 50;
@@ -29,8 +29,9 @@ interface TranscriptListProps {
   edits?: ParagraphEdits;
   markedRanges?: MarkedRangesById;
   bookmarkTimesMs?: readonly number[];
-  /** The paragraph of the active find match. */
-  matchIndex?: number;
+  /** The active match of the find bar. */
+  match?: MatchLocation;
+  isPlaying: boolean;
   onSeek: (positionMs: number) => void;
   onShowActions?: (paragraph: Paragraph) => void;
   /** Turns each paragraph into an input. */
@@ -45,16 +46,8 @@ function CaretAwareScrollView(props: ScrollViewProps) {
 }
 
 export function TranscriptList(props: TranscriptListProps) {
-  const {
-    paragraphs,
-    positionMsAtom,
-    edits,
-    markedRanges,
-    bookmarkTimesMs,
-    matchIndex,
-    onSeek,
-    onChangeText,
-  } = props;
+  const { paragraphs, positionMsAtom, edits, markedRanges, bookmarkTimesMs, match, onSeek, onChangeText } =
+    props;
   const { t } = useTranslation();
   // A position update renders nothing here unless it crosses into another paragraph.
   const currentIndex = useAtomValue(
@@ -68,8 +61,13 @@ export function TranscriptList(props: TranscriptListProps) {
     () => new Set(bookmarkTimesMs?.map((timeMs) => findParagraphIndex(paragraphs, timeMs))),
     [paragraphs, bookmarkTimesMs],
   );
-  const [initialIndex] = useState(matchIndex ?? currentIndex);
-  const { isSuspended, suspend, resume, listProps } = useFollowPlayback(currentIndex, matchIndex);
+  const [initialIndex] = useState(match?.paragraphIndex ?? currentIndex);
+  const { isSuspended, isCurrentViewable, suspend, resume, listProps } = useFollowPlayback({
+    currentIndex,
+    match,
+    isEditing: onChangeText !== undefined,
+  });
+  const isFollowOffered = isSuspended && !match && (props.isPlaying || !isCurrentViewable);
   const seekAndFollow = useCallback(
     (positionMs: number) => {
       onSeek(positionMs);
@@ -111,7 +109,7 @@ export function TranscriptList(props: TranscriptListProps) {
         keyboardDismissMode={onChangeText ? 'interactive' : 'on-drag'}
         contentContainerStyle={styles.content}
       />
-      {isSuspended && matchIndex === undefined && (
+      {isFollowOffered && (
         <Button
           size="compact"
           icon={LocateFixed}

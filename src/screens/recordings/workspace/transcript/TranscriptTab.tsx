@@ -1,4 +1,4 @@
-import type { Atom } from 'jotai';
+import { useAtomValue, type Atom } from 'jotai';
 import { useCallback, useMemo, useState } from 'react';
 
 import type { Highlight } from '../../../../core/highlights/HighlightService';
@@ -41,6 +41,7 @@ export function TranscriptTab({
   const bookmarkTimesMs = useBookmarkTimes(recordingId);
   const quoteRanges = useMemo(() => groupQuoteRanges(highlights), [highlights]);
   const [selectedParagraph, setSelectedParagraph] = useState<Paragraph | null>(null);
+  const isPlaying = useAtomValue(playback.stateAtom)?.isPlaying === true;
   const { isEditing } = editor;
 
   const seekTo = useCallback(
@@ -59,7 +60,8 @@ export function TranscriptTab({
         edits={editor.edits}
         markedRanges={find.isOpen ? find.markedRanges : quoteRanges}
         bookmarkTimesMs={bookmarkTimesMs}
-        matchIndex={find.activeMatch?.paragraphIndex}
+        match={find.activeLocation}
+        isPlaying={isPlaying}
         onSeek={seekTo}
         onShowActions={isFinished && !isEditing ? setSelectedParagraph : undefined}
         // An input cannot mark matches, so paragraphs are text while the find bar is open.

@@ -23,10 +23,12 @@ interface JobStatusProps {
 /** A queued, running or failed transcription. */
 export function JobStatus({ recordingId, durationMs, job }: JobStatusProps) {
   const { t } = useTranslation();
-  const { transcription } = useServices();
+  const { recordings, transcription } = useServices();
   const { formatPercent, formatTimeLeft } = useFormatters();
   const runningProgress = useAtomValue(transcription.progressAtom);
   const progress = runningProgress?.recordingId === recordingId ? runningProgress : null;
+  // A job waits for the seekable file, so a failure to make that file would otherwise look like a long queue.
+  const preparationFailureCode = useAtomValue(recordings.preparationFailuresAtom)[recordingId];
   const retry = useTranscribe(recordingId);
   const cancel = useAction(() => transcription.cancel(recordingId));
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
@@ -68,6 +70,15 @@ export function JobStatus({ recordingId, durationMs, job }: JobStatusProps) {
           progress={progress?.fraction ?? job.resumeOffsetMs / durationMs}
           cancelLabel={t('workspace.job.cancel')}
           onCancel={requestCancel}
+        />
+      )}
+      {preparationFailureCode && (
+        <Notice
+          tone="danger"
+          title={t('workspace.job.preparationFailed')}
+          message={t(`failures.${preparationFailureCode}`)}
+          action={{ label: t('common.retry'), onPress: () => recordings.retryPreparation() }}
+          style={styles.failure}
         />
       )}
       <ConfirmSheet

@@ -17,6 +17,7 @@ import { ListGroup } from '../../../../ui/ListGroup';
 import { Notice } from '../../../../ui/Notice';
 import { useTheme } from '../../../../ui/theme';
 import { spacing } from '../../../../ui/tokens';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { LanguageRow } from './LanguageRow';
 import { useTranscribe } from './useTranscribe';
 import { VocabularyRow } from './VocabularyRow';
@@ -56,6 +57,7 @@ export function TranscribePanel({ recordingId, status, replacement }: Transcribe
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isFree = useAtomValue(useServices().billing.entitlementAtom).tier === 'free';
+  const isShortScreen = useIsShortScreen();
   const [language, setLanguage] = useState('auto');
   const [vocabulary, setVocabulary] = useState('');
   const transcribe = useTranscribe(recordingId, replacement?.onClose);
@@ -89,12 +91,12 @@ export function TranscribePanel({ recordingId, status, replacement }: Transcribe
         <TooLongOffer />
       ) : (
         <EmptyState
-          icon={ICONS[kind]}
+          icon={isShortScreen ? undefined : ICONS[kind]}
           tone={kind === 'noSpeech' ? 'neutral' : 'accent'}
           title={t(`workspace.transcribe.${kind}.title`)}
           message={t(`workspace.transcribe.${kind}.message`)}
           actions={form}
-          style={styles.form}
+          style={[styles.form, isShortScreen && styles.shortForm]}
         />
       )}
     </ScrollView>
@@ -104,5 +106,6 @@ export function TranscribePanel({ recordingId, status, replacement }: Transcribe
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   form: { maxWidth: 420, paddingVertical: spacing.lg },
+  shortForm: { paddingTop: 0 },
   options: { marginBottom: spacing.xs, borderWidth: 1 },
 });

@@ -11,7 +11,7 @@ test('the offer and an active pass', async ({ app, page, capture }) => {
   await capture('paywall-prices-loading');
 
   await app.setControls({ store: 'grant' });
-  await expect(page.getByText('$24.99')).toBeVisible();
+  await expect(page.getByText('$24.99', { exact: true })).toBeVisible();
   await capture('paywall-offer', { narrow: true });
 
   await app.setControls({ store: 'hang' });

@@ -21,6 +21,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const entitlement = useAtomValue(useServices().billing.entitlementAtom);
   const flow = usePurchaseFlow();
+  const price = flow.offers?.find(({ duration }) => duration === flow.duration)?.displayPrice;
   const isFree = entitlement.tier === 'free';
   const isOffering = isFree || (entitlement.tier === 'pro_timed' && flow.isExtending);
 
@@ -42,7 +43,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         onPress={() => flow.purchase.run()}
       />
       <Text variant="secondary" color="secondaryText" align="center">
-        {t('paywall.noRenewal')}
+        {price ? t('paywall.noRenewalWithPrice', { price }) : t('paywall.noRenewal')}
       </Text>
     </>
   );

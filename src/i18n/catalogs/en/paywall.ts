@@ -7,7 +7,7 @@ export const paywall = {
     chatQuestions: "You have used today's {{limit}} free questions. They come back at midnight.",
     translations: "You have used today's {{limit}} free translations. They come back at midnight.",
     transcriptionLength: 'Free transcripts go up to {{limit}} minutes. Pro transcribes the whole recording.',
-    none: 'Ask, translate and transcribe as much as you like.',
+    none: 'Ask, translate and transcribe without limits. Everything still stays on this phone.',
   },
   comparison: {
     free: 'Free',
@@ -23,6 +23,7 @@ export const paywall = {
   buy: { month: 'Buy month pass', year: 'Buy year pass' },
   until: 'Until {{date}}',
   noRenewal: 'One payment. No automatic charges.',
+  noRenewalWithPrice: 'One payment of {{price}}. No automatic charges.',
   pending: {
     title: 'Waiting for payment',
     message: 'Pro starts as soon as the store confirms your purchase. You can leave this page.',

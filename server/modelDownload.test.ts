@@ -30,7 +30,7 @@ function cutResponse(response, byteCount, onCut) {
 }
 
 /** Downloads the speech set through the phone's adapter. `intercept` sees requests for the large file. */
-async function startDownload(intercept = (_request, _response) => {}) {
+async function startDownload(intercept = () => {}) {
   const directory = createTemporaryDirectory();
   for (const { fileName } of Object.values(MODEL_CATALOG)) {
     const sizeBytes = fileName === LARGE_FILE_NAME ? LARGE_FILE_BYTES : SMALL_FILE_BYTES;

@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { runDirectoryCommand } from '../scripts/models/runDirectoryCommand';
 import { createModelRequestHandler } from './modelRequestHandler';
 
-const { HOST = '127.0.0.1', PORT = '8080' } = process.env;
+const { HOST = '127.0.0.1', PORT = '8080' } = process.env as Partial<Record<string, string>>;
 
 runDirectoryCommand('serve:models', async (directory) => {
   const server = createServer(createModelRequestHandler(directory)).listen(Number(PORT), HOST);

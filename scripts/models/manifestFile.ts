@@ -31,5 +31,5 @@ export function describeManifest(directory: string, manifest: ModelManifest): st
   const summary = `Wrote ${path.join(directory, MANIFEST_FILE_NAME)} with ${manifest.models.length} of ${MODEL_IDS.length} models.`;
   const missingFileNames = listMissingFileNames(manifest);
   if (missingFileNames.length === 0) return summary;
-  return `${summary} The app cannot be built without: ${missingFileNames.join(', ')}`;
+  return `${summary} The app also needs: ${missingFileNames.join(', ')}`;
 }

@@ -21,7 +21,7 @@ async function fetchVerifiedFile({ url, sha256 }: ModelOrigin, filePath: string)
   try {
     const response = await fetch(url);
     if (!response.ok || !response.body) throw new Error(`The server answered with status ${response.status}`);
-    await response.body.pipeTo(Writable.toWeb(createWriteStream(partialPath)) as WritableStream);
+    await response.body.pipeTo(Writable.toWeb(createWriteStream(partialPath)) as WritableStream<Uint8Array>);
     await assertSha256(partialPath, sha256);
     await fs.rename(partialPath, filePath);
   } catch (error) {

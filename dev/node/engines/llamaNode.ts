@@ -40,8 +40,8 @@ export const initLlama: InitLlama = async (params) => {
     },
     stopCompletion: () => context.stopCompletion(),
     async tokenize(text) {
-      const result = await context.tokenize(text);
-      return { ...result, tokens: [...result.tokens] } as NativeTokenizeResult;
+      const { tokens } = await context.tokenize(text);
+      return { tokens: [...tokens] } as NativeTokenizeResult;
     },
     async initMultimodal(options) {
       projectorOptions = options;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
 import { seedNote } from '../support/sources';
@@ -47,7 +47,7 @@ test('a link opens in the browser', async () => {
 
 test('a link says that it needs internet while offline', async () => {
   const { adapters, user, link } = await openNoteWithLink();
-  adapters.networkMonitor.setStatus('offline');
+  await act(() => adapters.networkMonitor.setStatus('offline'));
 
   await user.press(link);
 

@@ -28,7 +28,7 @@ test('an empty library', async ({ app, page, capture }) => {
   await capture('knowledge-category-picker');
 });
 
-test('loading and a load error', async ({ app, page, capture, problems }) => {
+test('a load error', async ({ app, page, capture, problems }) => {
   await app.open({ start: 'models' });
   await app.evaluate(({ services, context }) => {
     services.knowledge.listSources = () => Promise.reject(new Error('Injected read failure'));
@@ -37,10 +37,16 @@ test('loading and a load error', async ({ app, page, capture, problems }) => {
   await expect(page.getByText("Couldn't load this")).toBeVisible();
   await capture('knowledge-error');
   problems.splice(0);
-  await app.evaluate(async ({ services }) => {
+});
+
+test('a list that is loading', async ({ app, page, capture }) => {
+  await app.open({ start: 'models' });
+  await app.evaluate(({ services }) => services.knowledge.createNote({ title: 'Budget', body: '960 euros' }));
+  await expect(page.getByText('Budget')).toBeVisible();
+  await app.evaluate(({ services }) => {
     services.knowledge.listSources = () => new Promise(() => {});
   });
-  await pressButton(page, 'Try again');
+  await page.getByRole('button', { name: /^General,/ }).click();
   await capture('knowledge-loading');
 });
 

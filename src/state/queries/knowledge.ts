@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
+import { createExcerpt } from '../../core/knowledge/createExcerpt';
 import type { DraftTarget } from '../../core/knowledge/drafts';
 import type { Source, SourceCursor, SourceFilter } from '../../core/knowledge/sourceQueries';
 import { splitTextBlocks } from '../../core/knowledge/splitTextBlocks';
@@ -7,7 +8,7 @@ import type { TextRange } from '../../core/text/TextRange';
 import { useAdapters, useServices } from '../services';
 
 const TOPIC_STRIP_LENGTH = 20;
-const EXCERPT_LENGTH = 400;
+
 export const SEARCH_RESULT_LIMIT = 30;
 
 export function useCategories() {
@@ -120,14 +121,13 @@ export function useSourceCount(filter: SourceFilter) {
   return useQuery({ queryKey: ['sources', 'count', filter], queryFn: () => knowledge.countSources(filter) });
 }
 
-/** The body from the start of `range`, on one line. */
-export function useExcerpt(sourceId: string, { start }: TextRange) {
+export function useExcerpt(sourceId: string, { start, end }: TextRange) {
   const { knowledge } = useServices();
   return useQuery({
-    queryKey: ['excerpt', sourceId, start],
+    queryKey: ['excerpt', sourceId, start, end],
     async queryFn() {
       const body = (await knowledge.getSourceText(sourceId))?.body ?? '';
-      return body.slice(start, start + EXCERPT_LENGTH).replaceAll('\n', ' ');
+      return createExcerpt(body, { start, end });
     },
   });
 }

@@ -4,6 +4,7 @@ const NON_TEXT = /[^\P{Cc}\n\t]|[\p{Co}\uFFFD]/gu;
 /** PDFium marks a line-break hyphen with U+0002 or U+FFFE. */
 const SOFT_HYPHEN = /[\u00AD\u0002\uFFFE]\n?/g; // eslint-disable-line no-control-regex
 const LINE_BREAK_HYPHEN = /(?<!\p{L})(\p{L}+)[-\u2010]\n(\p{L}+)/gu;
+const INLINE_HYPHEN = /(?<!\p{L})(\p{L}+)[-\u2010](?=(\p{L}+))/gu;
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}ー，、]/u;
 const SENTENCE_END = /[.!?:。！？][)"”’」]?$/;
 const LIST_ITEM = /^([•▪◦*–-]|\d+[.)])\s/;
@@ -12,10 +13,12 @@ const WRAPPED_LINE_RATIO = 0.75;
 
 /** Keeps the hyphen before a capital, and in a compound that the page also spells with one. */
 function removeLineBreakHyphens(text: string): string {
-  const lowerCaseText = text.toLowerCase();
+  const compounds = new Set(
+    Array.from(text.toLowerCase().matchAll(INLINE_HYPHEN), ([, head, tail]) => `${head}-${tail}`),
+  );
   return text.replace(LINE_BREAK_HYPHEN, (_match, head: string, tail: string) => {
     const compound = `${head}-${tail}`;
-    const isCompound = /^\p{Lu}/u.test(tail) || lowerCaseText.includes(compound.toLowerCase());
+    const isCompound = /^\p{Lu}/u.test(tail) || compounds.has(compound.toLowerCase());
     return isCompound ? compound : head + tail;
   });
 }

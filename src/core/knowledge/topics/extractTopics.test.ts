@@ -28,6 +28,12 @@ test('gives one topic for the forms of a word', async () => {
   expect(await extractTopics('', 'A session, a session; two sessions, two sessions.')).toHaveLength(1);
 });
 
+test('takes no fragment of a Chinese word', async () => {
+  expect(await extractTopics('', '诺曼人来了。诺曼人走了。诺曼人很多。诺曼，诺曼，诺曼，诺曼。')).toEqual([
+    '诺曼',
+  ]);
+});
+
 test('takes no topic from web addresses', async () => {
   expect(await extractTopics('', 'https://example.org/a https://example.org/b')).toEqual([]);
 });

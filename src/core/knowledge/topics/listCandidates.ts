@@ -10,6 +10,9 @@ export interface Candidate {
 const MIN_WORD_LENGTH = 4;
 const TWO_WORD_WEIGHT = 2.2;
 
+/** A Han n-gram this long is part of a repeated clause. It is listed only to expose its own fragments. */
+export const HAN_CLAUSE_LENGTH = 7;
+
 const URL_OR_EMAIL = /\S*(?::\/\/|@)\S*/g;
 const TOKEN = /[\p{L}\p{M}][\p{L}\p{M}\p{N}]*(?:-[\p{L}\p{M}\p{N}]+)*|[^\p{Zs}]/gu;
 const UNSPACED_RUN =
@@ -54,9 +57,13 @@ function listUnspacedCandidates(run: string): Candidate[] {
   if (/^\p{sc=Hiragana}/u.test(run)) return [];
   if (/^[\p{sc=Katakana}ー]/u.test(run)) return run.length >= 3 ? [{ phrase: run, weight: 1.3 }] : [];
   if (/^\p{sc=Han}/u.test(run)) {
-    return run.split(CHINESE_PARTICLE).flatMap((part) => listNgramCandidates(part, 2, 6));
+    return run.split(CHINESE_PARTICLE).flatMap((part) => listNgramCandidates(part, 2, HAN_CLAUSE_LENGTH));
   }
   return listNgramCandidates(run, 4, 10);
+}
+
+export function hasUnspacedScript(text: string): boolean {
+  return text.search(UNSPACED_RUN) >= 0;
 }
 
 /** Returns every occurrence of a possible topic in `text`. */

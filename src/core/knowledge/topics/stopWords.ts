@@ -15,12 +15,12 @@ const STOP_WORDS_BY_LANGUAGE = {
     time times today together took toward under until upon used uses using usually very want wants week well
     went were what when where whether which while whole whom whose will with within without work works would
     yeah year years your yourself`,
-  de: `aber alle allem allen aller alles also andere anderen auch beide beim bereits bzw dabei dadurch dafür daher
+  de: `aber alle allem allen aller alles also andere anderen auch beide beim beispiel beispielsweise bereits bzw dabei dadurch dafür daher
     damit dann darauf dass dazu denen denn deren dessen diese diesem diesen dieser dieses doch dort drei durch
     eine einem einen einer eines einige erste ersten etwa etwas falls ganz gegen geht genau gibt gilt habe haben
-    hatte hatten heißt heute hier ihre ihrem ihren ihrer immer jahr jahre jahren jede jeden jeder jedes jedoch
+    hatte hatten heißt heute hier ihre ihrem ihren ihrer immer innen jahr jahre jahren jede jeden jeder jedes jedoch
     jetzt kann kein keine können konnte machen mehr mein meine mich muss müssen nach neue neuen nicht noch oder
-    ohne schon sehr seien sein seine seinem seinen seiner seit selbst sich sind soll sollte sondern sowie über
+    ohne sagte schon sehr seien sein seine seinem seinen seiner seit selbst sich sind soll sollte sondern sowie über
     unser unsere unter viel viele während waren weil weitere welche wenn werden wieder wird wurde wurden würde
     zwei zwischen`,
   es: `además ahora algo algunas algunos antes años aquí aunque bien cada como cómo contra cual cuando debe desde
@@ -47,7 +47,7 @@ const STOP_WORDS_BY_LANGUAGE = {
   ja: `場合 今日 今回 自分 必要 可能 以上 以下 使用 一部 多く 本当 最初`,
   ko: `그리고 그러나 하지만 그래서 또한 대한 대해 위해 위한 통해 가장 다른 모든 같은 이러한 경우 때문 우리 오늘 있는 없는 하는 되는`,
   zh: `一个 一些 一种 我们 你们 他们 它们 这个 这些 这种 那个 那些 因为 所以 但是 如果 可以 可能 没有 什么 以及
-    或者 已经 通过 进行 其中 其他 由于 对于 为了 之后 之前 今天 非常 需要 使用 包括 成为 认为 许多 被称为`,
+    或者 已经 通过 进行 其中 其他 由于 对于 为了 之后 之前 今天 非常 需要 使用 包括 成为 认为 许多 关于 表示`,
 };
 
 export const STOP_WORDS = new Set(Object.values(STOP_WORDS_BY_LANGUAGE).flatMap((list) => list.split(/\s+/)));

@@ -31,12 +31,7 @@ export function CitedPassageCard({ sourceId, pageNumber, range, onPress }: Cited
           {t('knowledge.detail.showInText')}
         </Text>
       </View>
-      <MarkedText
-        variant="secondary"
-        numberOfLines={3}
-        text={excerpt}
-        ranges={[{ start: 0, end: range.end - range.start }]}
-      />
+      <MarkedText variant="secondary" numberOfLines={3} text={excerpt.text} ranges={[excerpt.range]} />
     </Card>
   );
 }

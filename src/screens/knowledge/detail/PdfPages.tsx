@@ -48,7 +48,7 @@ export function PdfPages({ source, filePath, pageNumber, onPageChange }: PdfPage
   }
 
   return (
-    <View style={styles.viewer}>
+    <View style={[styles.viewer, { backgroundColor: colors.fill }]}>
       <PdfViewer
         path={filePath}
         password={password}
@@ -73,6 +73,6 @@ export function PdfPages({ source, filePath, pageNumber, onPageChange }: PdfPage
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1 },
-  position: { position: 'absolute', top: spacing.md, right: spacing.xl, pointerEvents: 'none' },
+  viewer: { flex: 1, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
+  position: { position: 'absolute', top: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
 });

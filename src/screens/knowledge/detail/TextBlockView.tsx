@@ -17,6 +17,8 @@ interface TextBlockViewProps {
   /** In offsets of the whole body. */
   markedRange: TextRange | null;
   recordingId: string | null;
+  /** A PDF's text marks no blank lines, so each of its lines is set as a paragraph. */
+  isPdfText: boolean;
   onLinkPress: (url: string) => void;
 }
 
@@ -46,12 +48,18 @@ function AnchorLabel({ block: { anchor }, recordingId }: Pick<TextBlockViewProps
   );
 }
 
-export function TextBlockView({ block, markedRange, recordingId, onLinkPress }: TextBlockViewProps) {
+export function TextBlockView({
+  block,
+  markedRange,
+  recordingId,
+  isPdfText,
+  onLinkPress,
+}: TextBlockViewProps) {
   const headingMarkLength = /^#{1,6} +(?=\S)/.exec(block.text)?.[0].length ?? 0;
   const variant = headingMarkLength > 0 ? 'headline' : 'reading';
 
   return (
-    <View style={block.isAfterBlankLine && styles.paragraphGap}>
+    <View style={[block.isAfterBlankLine && styles.paragraphGap, isPdfText && styles.pdfLineGap]}>
       <AnchorLabel block={block} recordingId={recordingId} />
       <Text selectable variant={variant} heading={headingMarkLength > 0}>
         {splitAtLinks(block.text.slice(headingMarkLength)).map(({ text, start, isLink }) => {
@@ -84,6 +92,7 @@ export function TextBlockView({ block, markedRange, recordingId, onLinkPress }: 
 
 const styles = StyleSheet.create({
   paragraphGap: { paddingTop: spacing.lg },
+  pdfLineGap: { paddingBottom: spacing.md },
   anchor: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   playButton: { alignSelf: 'flex-start', marginLeft: -spacing.xs, marginTop: -spacing.sm },
   link: { textDecorationLine: 'underline' },

@@ -46,6 +46,7 @@ export function TextReader({ source, markedRange, header, footer }: TextReaderPr
           block={item}
           markedRange={markedRange}
           recordingId={source.recordingId}
+          isPdfText={source.kind === 'pdf'}
           onLinkPress={openUrl}
         />
       )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupReminder } from '../../../components/BackupReminder';
 import { ModelSetupPrompt } from '../../../components/ModelSetupPrompt';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { spacing } from '../../../ui/tokens';
@@ -20,6 +21,7 @@ export function LibraryOverview({ selection }: { selection: SourceSelection }) {
       <ImportResults />
       <ModelSetupPrompt set="language" style={styles.prompt} />
       <EmbeddingProgressCard />
+      <BackupReminder />
       <CategoryGrid />
       <SectionHeader
         title={t('knowledge.recent')}

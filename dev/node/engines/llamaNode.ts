@@ -31,7 +31,18 @@ export const initLlama: InitLlama = async (params) => {
       if (isCompleting) throw new Error('Context is busy');
       isCompleting = true;
       const nodeOptions = { ...PHONE_SAMPLING_DEFAULTS, ...options } as LlamaCompletionOptions;
-      const result = await complete(nodeOptions, onToken).finally(() => (isCompleting = false));
+      // llama.node can resolve before it has delivered its last tokens. llama.rn delivers them first.
+      let streamedLength = 0;
+      let isSettled = false;
+      const result = await complete(nodeOptions, (data) => {
+        if (isSettled) return;
+        streamedLength += data.token.length;
+        onToken?.(data);
+      }).finally(() => {
+        isSettled = true;
+        isCompleting = false;
+      });
+      if (streamedLength < result.text.length) onToken?.({ token: result.text.slice(streamedLength) });
       // llama.rn rejects a prompt that alone exceeds the context.
       if (result.context_full && result.text === '') throw new Error('Context is full');
       // llama.node declares `stopped_limit` but sets `stopped_limited`.

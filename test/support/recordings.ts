@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { createWavHeader } from '../../src/core/recordings/audio/wavFile';
 import { insertParagraphs, listParagraphs, type Paragraph } from '../../src/core/recordings/paragraphStore';
 import type { ExternalFile } from '../../src/ports/FileStore';

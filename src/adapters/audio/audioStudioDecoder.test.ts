@@ -4,7 +4,7 @@ import { createAudioStudioDecoder } from './audioStudioDecoder';
 
 // The library's own JavaScript runs. Only its native module is replaced.
 jest.mock('expo-modules-core', () => {
-  const { EventEmitter } = require('node:events');
+  const { EventEmitter } = jest.requireActual('node:events');
   const actual = jest.requireActual('expo-modules-core');
   const audioStudio = {
     events: new EventEmitter(),

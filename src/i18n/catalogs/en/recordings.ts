@@ -1,6 +1,7 @@
 export const recordings = {
   title: 'Recordings',
   record: 'Record',
+  showRecorder: 'Recorder',
   returnToRecorder: 'Open recorder',
   importAudio: 'Import audio',
   importVideo: 'Import video',

@@ -57,7 +57,7 @@ export function CaptureActions() {
         <Button
           icon={Mic}
           variant={isRecording ? 'dangerSoft' : 'danger'}
-          label={t(isRecording ? 'recordings.returnToRecorder' : 'recordings.record')}
+          label={t(isRecording ? 'recordings.showRecorder' : 'recordings.record')}
           onPress={() => navigation.navigate('Recorder')}
           style={styles.recordButton}
         />

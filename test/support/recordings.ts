@@ -1,5 +1,3 @@
-import { Buffer } from 'node:buffer';
-
 import { createWavHeader } from '../../src/core/recordings/audio/wavFile';
 import { insertParagraphs, listParagraphs, type Paragraph } from '../../src/core/recordings/paragraphStore';
 import type { ExternalFile } from '../../src/ports/FileStore';
@@ -25,10 +23,15 @@ export function createWavFile({
   const oneSecond = Int16Array.from({ length: sampleRateHz * channelCount }, (_, index) =>
     isSilent ? 0 : 8_000 * Math.sin((2 * Math.PI * 220 * Math.floor(index / channelCount)) / sampleRateHz),
   );
-  const sizeBytes = Math.round((durationMs * sampleRateHz) / 1000) * channelCount * 2;
-  const data = Buffer.alloc(sizeBytes, Buffer.from(oneSecond.buffer));
-  const header = createWavHeader(sizeBytes, { sampleRateHz, channelCount });
-  return createExternalFile(name, Buffer.concat([header, data]), 'audio/wav');
+  const sampleCount = Math.round((durationMs * sampleRateHz) / 1000) * channelCount;
+  const header = createWavHeader(sampleCount * 2, { sampleRateHz, channelCount });
+  const bytes = new Uint8Array(header.length + sampleCount * 2);
+  bytes.set(header);
+  const samples = new Int16Array(bytes.buffer, header.length);
+  for (let offset = 0; offset < sampleCount; offset += oneSecond.length) {
+    samples.set(oneSecond.subarray(0, sampleCount - offset), offset);
+  }
+  return createExternalFile(name, bytes, 'audio/wav');
 }
 
 /** Imports `file`, waits until it is prepared, and returns the recording's id. */

@@ -18,6 +18,7 @@ import { readSquadFile } from '../retrieval/readSquadFile';
 import { evaluateAnswers } from './evaluateAnswers';
 import { evaluateRelevance } from './evaluateRelevance';
 import { evaluateSpeech } from './evaluateSpeech';
+import { evaluateTranslation } from './evaluateTranslation';
 import { sampleEvenly } from './sampling';
 
 interface EvaluationOptions {
@@ -82,5 +83,8 @@ export async function evaluateModelSet(options: EvaluationOptions) {
     modelIds,
     speech: await withEngines(options, ['speech'], (session) => evaluateSpeech(session, clips)),
     questions: await evaluateQuestions(options),
+    translation: await withEngines(options, ['language'], ({ services }) =>
+      evaluateTranslation(services, options.dataDirectory, options.limit),
+    ),
   };
 }

@@ -6,7 +6,7 @@ import { createSnippet } from '../text/createSnippet';
 import { buildMatchQuery } from '../text/matchQuery';
 import type { TextRange } from '../text/TextRange';
 import { readPassages } from './passageStore';
-import { filterByScope } from './scopeFilters';
+import { filterMatchesByScope } from './scopeFilters';
 import type { SearchScope } from './SearchScope';
 
 export interface SourceQuery {
@@ -29,7 +29,7 @@ export interface SourceMatch {
 
 /** Orders by a matching title, then by the count of matching chunks. BM25 costs too much for a one-letter prefix. */
 async function matchSources(db: ContentDatabase, matchQuery: string, { scope, limit }: SourceQuery) {
-  const isInScope = filterByScope('sourceId', scope);
+  const isInScope = filterMatchesByScope(scope);
   const { rows } = await sql<{ sourceId: string; chunkId: number | null }>`
     SELECT sourceId, coalesce(
       chunkId, (SELECT id FROM chunks WHERE chunks.sourceId = best.sourceId ORDER BY startOffset LIMIT 1)

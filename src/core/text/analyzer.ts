@@ -7,9 +7,6 @@ export interface Word {
   gramLength: 2 | 3 | null;
 }
 
-/** The FTS5 tokenizer for a column that holds `analyzeText` output. It splits at the spaces and changes nothing. */
-export const FTS_TOKENIZER = 'ascii';
-
 const MAX_WORD_LENGTH = 64;
 
 // Han, kana and Hangul: one character is a syllable or a morpheme.
@@ -56,7 +53,8 @@ export function listGrams(text: string, gramLength: number): string[] {
 }
 
 /**
- * Returns the index terms of `text`, separated by spaces. The shorter n-grams at the end of a run are included,
+ * Returns the index terms of `text`, separated by spaces, for an FTS5 column with the `ascii` tokenizer.
+ * The shorter n-grams at the end of a run are included,
  * so that a prefix query finds a single character at any position.
  */
 export function analyzeText(text: string): string {

@@ -1,38 +1,96 @@
 import { sql } from 'kysely';
 
+import type { ContentDatabase } from '../../database/ContentDatabase';
+import { throwIfAborted } from '../../runtime/abort';
 import type { CoreContext } from '../../runtime/CoreContext';
 import { createWorker, type Worker } from '../../runtime/worker';
 import { createYielder } from '../../runtime/yielder';
 
-const CHUNKS_PER_TRANSACTION = 8;
+// FTS5 can erase a row in place, which rewrites a page per term, or mark it and drop it in a merge of the whole index.
+// The merge writes less once this share of the library's chunks is deleted.
+const MIN_MERGED_SHARE = 1 / 400;
+const MARKED_CHUNKS_PER_TRANSACTION = 64;
+const PAGES_PER_MERGE_STEP = 128;
+
+async function readDeletedChunks(db: ContentDatabase): Promise<number[]> {
+  const { rows } = await sql<{
+    ids: string;
+  }>`SELECT json_group_array(chunkId) AS ids FROM deletedChunks`.execute(db);
+  return JSON.parse(rows[0]!.ids) as number[];
+}
+
+async function countChunks(db: ContentDatabase): Promise<number> {
+  const { rows } = await sql<{ chunkCount: number }>`SELECT count(*) AS chunkCount FROM chunks`.execute(db);
+  return rows[0]!.chunkCount;
+}
+
+// The driver binds numbers as REAL, for which FTS5 would scan its whole table. JSON keeps them integers.
+function selectIds(chunkIds: readonly number[]) {
+  return sql`SELECT value FROM json_each(${JSON.stringify(chunkIds)})`;
+}
+
+function deleteIndexRows(
+  db: ContentDatabase,
+  chunkIds: readonly number[],
+  isInPlace: boolean,
+): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    const mode = sql.lit(Number(isInPlace));
+    await sql`INSERT INTO chunkIndex (chunkIndex, rank) VALUES ('secure-delete', ${mode})`.execute(
+      transaction,
+    );
+    await sql`DELETE FROM chunkIndex WHERE rowid IN (${selectIds(chunkIds)})`.execute(transaction);
+  });
+}
+
+/** A negative `pageCount` starts a merge of all segments and a positive one continues it. Returns false when it is done. */
+function mergeIndex(db: ContentDatabase, pageCount: number): Promise<boolean> {
+  return db.transaction().execute(async (transaction) => {
+    const countChanges = async () =>
+      (await sql<{ count: number }>`SELECT total_changes() AS count`.execute(transaction)).rows[0]!.count;
+    const countBefore = await countChanges();
+    await sql`INSERT INTO chunkIndex (chunkIndex, rank) VALUES ('merge', ${sql.lit(pageCount)})`.execute(
+      transaction,
+    );
+    return (await countChanges()) - countBefore >= 2;
+  });
+}
 
 /** Erases the terms of deleted chunks from the keyword index. Queries ignore them meanwhile, by joining `chunks`. */
 export function createIndexPurger({ db, tasks }: CoreContext, onChunksDeleted: () => void): Worker {
   const yieldIfNeeded = createYielder();
-  // A subquery, because the driver binds numbers as REAL and FTS5 scans the whole table for a REAL rowid.
-  const nextChunkIds = db
-    .selectFrom('deletedChunks')
-    .select('chunkId')
-    .orderBy('chunkId')
-    .limit(CHUNKS_PER_TRANSACTION);
-  let isPurging = false;
 
-  async function purgeNextBatch(): Promise<boolean> {
-    if (!(await nextChunkIds.executeTakeFirst())) {
-      // The write-ahead log still holds the pages as they were before the deletion.
-      if (isPurging) await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
-      isPurging = false;
-      return false;
-    }
-    if (!isPurging) onChunksDeleted();
-    isPurging = true;
-    await db.transaction().execute(async (transaction) => {
-      await transaction.deleteFrom('chunkIndex').where('rowid', 'in', nextChunkIds).execute();
-      await transaction.deleteFrom('deletedChunks').where('chunkId', 'in', nextChunkIds).execute();
-    });
+  async function waitBetweenSteps(): Promise<void> {
     await yieldIfNeeded();
+    throwIfAborted(tasks.shutdownSignal);
+  }
+
+  async function purgeDeletedChunks(): Promise<boolean> {
+    const chunkIds = await readDeletedChunks(db);
+    if (chunkIds.length === 0) return false;
+    onChunksDeleted();
+
+    // Rows that an interrupted purge marked can only be dropped by a merge.
+    const { rows: markedRows } = await sql`
+      SELECT 1 FROM deletedChunks WHERE NOT EXISTS (SELECT 1 FROM chunkIndex WHERE rowid = chunkId) LIMIT 1
+    `.execute(db);
+    const isInPlace = markedRows.length === 0 && chunkIds.length < MIN_MERGED_SHARE * (await countChunks(db));
+    const batchSize = isInPlace ? 1 : MARKED_CHUNKS_PER_TRANSACTION;
+    for (let index = 0; index < chunkIds.length; index += batchSize) {
+      await deleteIndexRows(db, chunkIds.slice(index, index + batchSize), isInPlace);
+      await waitBetweenSteps();
+    }
+    let isMerging = !isInPlace && (await mergeIndex(db, -PAGES_PER_MERGE_STEP));
+    while (isMerging) {
+      await waitBetweenSteps();
+      isMerging = await mergeIndex(db, PAGES_PER_MERGE_STEP);
+    }
+
+    // The write-ahead log still holds the pages as they were before the deletion.
+    await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
+    await sql`DELETE FROM deletedChunks WHERE chunkId IN (${selectIds(chunkIds)})`.execute(db);
     return true;
   }
 
-  return createWorker(tasks, 'purge deleted chunks', purgeNextBatch);
+  return createWorker(tasks, 'purge deleted chunks', purgeDeletedChunks);
 }

@@ -2,7 +2,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import type { ContentDatabase } from '../../database/ContentDatabase';
 import { KEYWORDS } from '../retrievalParameters';
-import { filterByScope } from '../scopeFilters';
+import { filterMatchesByScope } from '../scopeFilters';
 import type { SearchScope } from '../SearchScope';
 import { buildAnyTermQuery } from './queryTerms';
 import { pruneCommonTerms, type CountedTerm } from './countTerms';
@@ -29,7 +29,7 @@ async function matchTitles(db: ContentDatabase, terms: readonly CountedTerm[], s
   const { rows } = await sql<{ sourceId: string }>`
     SELECT sourceId FROM titleIndex
     CROSS JOIN sourceTitles ON sourceTitles.id = titleIndex.rowid
-    WHERE titleIndex MATCH ${buildAnyTermQuery(terms)} AND ${filterByScope('sourceId', scope)}
+    WHERE titleIndex MATCH ${buildAnyTermQuery(terms)} AND ${filterMatchesByScope(scope)}
     ORDER BY bm25(titleIndex) LIMIT ${KEYWORDS.titleMatchCount}
   `.execute(db);
   return rows.map(({ sourceId }) => sourceId);
@@ -51,7 +51,7 @@ export async function findKeywordCandidates(
 ): Promise<number[]> {
   const rareTerms = pruneCommonTerms(terms);
   const presentTerms = terms.filter(({ chunkCount }) => chunkCount > 0);
-  const isInScope = filterByScope('sourceId', scope);
+  const isInScope = filterMatchesByScope(scope);
   const chunkIds = await matchChunks(db, rareTerms, isInScope, KEYWORDS.candidateCount);
 
   // The terms that are rare in the library may all lie outside a narrow scope.
@@ -66,7 +66,7 @@ export async function findKeywordCandidates(
   const titleTerms = terms.filter((term) => term.chunkCount === 0 || rareTerms.includes(term));
   const sourceIds = await matchTitles(db, titleTerms, scope);
   if (sourceIds.length > 0) {
-    const hasMatchingTitle = sql<SqlBool>`sourceId IN (${sql.join(sourceIds)})`;
+    const hasMatchingTitle = sql<SqlBool>`+sourceId IN (${sql.join(sourceIds)})`;
     chunkIds.push(...(await matchChunks(db, rareTerms, hasMatchingTitle, KEYWORDS.titleCandidateCount)));
     chunkIds.push(...(await listFirstChunks(db, sourceIds)));
   }

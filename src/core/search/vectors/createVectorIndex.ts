@@ -13,7 +13,8 @@ const EMBEDDINGS_PER_BLOCK = 4096;
 
 type LoadedBlock = SignBitBlock & { lastEmbeddingId: number };
 
-/** SQLite packs the block into one row, since a row per embedding would cost an object and a buffer each. */
+// SQLite packs each result into one row, since a row per embedding would cost an object and a buffer each.
+
 async function readBlock(
   db: ContentDatabase,
   embedderId: string,
@@ -21,7 +22,7 @@ async function readBlock(
 ): Promise<LoadedBlock | null> {
   const { rows } = await sql<{ lastEmbeddingId: number; chunkIds: string; signBits: Uint8Array }>`
     SELECT max(id) AS lastEmbeddingId, json_group_array(chunkId) AS chunkIds,
-      unhex(group_concat(hex(signBits), '')) AS signBits
+      CAST(group_concat(signBits, '') AS BLOB) AS signBits
     FROM (
       SELECT id, chunkId, signBits FROM chunkEmbeddings
       WHERE id > ${afterId} AND embedderId = ${embedderId} ORDER BY id LIMIT ${EMBEDDINGS_PER_BLOCK}
@@ -55,13 +56,18 @@ async function rescoreChunks(
   chunkIds: number[],
   query: Float32Array,
 ): Promise<ScoredChunk[]> {
-  const { rows } = await sql<{ chunkId: number; vector: Uint8Array }>`
-    SELECT chunkId, vector FROM chunkVectors WHERE chunkId IN (SELECT value FROM json_each(${JSON.stringify(chunkIds)}))
+  const { rows } = await sql<{ foundIds: string; vectors: Uint8Array }>`
+    SELECT json_group_array(chunkId) AS foundIds, CAST(group_concat(vector, '') AS BLOB) AS vectors
+    FROM chunkVectors WHERE chunkId IN (SELECT value FROM json_each(${JSON.stringify(chunkIds)}))
+    HAVING count(*) > 0
   `.execute(db);
-  return rows
-    .map(({ chunkId, vector }) => ({
+  const [row] = rows;
+  if (!row) return [];
+  const vectors = new Float32Array(toAlignedBuffer(row.vectors));
+  return (JSON.parse(row.foundIds) as number[])
+    .map((chunkId, index) => ({
       chunkId,
-      score: computeDotProduct(query, new Float32Array(toAlignedBuffer(vector))),
+      score: computeDotProduct(query, vectors.subarray(index * query.length)),
     }))
     .sort((first, second) => second.score - first.score);
 }
@@ -96,7 +102,11 @@ export function createVectorIndex(db: ContentDatabase, embedderId: string) {
     /** Returns the chunks in `scope` with the highest cosine similarity to the unit vector `query`, best first. */
     async findNearestChunks(query: Float32Array, scope: SearchScope): Promise<ScoredChunk[]> {
       const blocks = await loadBlocks();
-      const scan = createSignBitScan(toSignBits(query), VECTORS.rescoreCount, await readScopeMask(db, scope));
+      const scan = createSignBitScan({
+        signBits: toSignBits(query),
+        count: VECTORS.rescoreCount,
+        scopeMask: await readScopeMask(db, scope),
+      });
       const yieldIfNeeded = createYielder();
       for (const block of blocks) {
         scan.scanBlock(block);

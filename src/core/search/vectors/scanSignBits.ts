@@ -4,9 +4,15 @@ export interface SignBitBlock {
   signBits: Uint32Array;
 }
 
+/**
+ * Most chunks are rejected after a quarter of their bits: when that part's distance exceeds a quarter of the limit by
+ * this many bits. For 512 dimensions that is about three standard deviations.
+ */
+const EARLY_REJECTION_MARGIN = 13;
+
 let bitCountTable: Uint8Array | undefined;
 
-/** The count of set bits in each 16-bit value. On Hermes two look-ups cost less than the arithmetic. */
+/** The count of set bits in each 16-bit value. A look-up takes fewer interpreter steps than the arithmetic. */
 function getBitCountTable(): Uint8Array {
   if (bitCountTable) return bitCountTable;
   bitCountTable = new Uint8Array(0x10000);
@@ -15,41 +21,65 @@ function getBitCountTable(): Uint8Array {
   return bitCountTable;
 }
 
-/** Collects the `count` chunks whose sign bits are nearest to `queryBits` by Hamming distance, over several blocks. */
-export function createSignBitScan(queryBits: Uint32Array, count: number, scopeMask: Uint8Array | null) {
+/** The chunks found so far, grouped by Hamming distance. */
+interface NearestChunks {
+  idsByDistance: number[][];
+  /** The least distance that admits the requested count of chunks. */
+  maxDistance: number;
+  /** How many chunks are within `maxDistance`. */
+  keptCount: number;
+}
+
+function keepChunk(nearest: NearestChunks, chunkId: number, distance: number, count: number): void {
+  nearest.idsByDistance[distance]!.push(chunkId);
+  nearest.keptCount++;
+  while (nearest.keptCount - nearest.idsByDistance[nearest.maxDistance]!.length >= count) {
+    nearest.keptCount -= nearest.idsByDistance[nearest.maxDistance]!.length;
+    nearest.maxDistance--;
+  }
+}
+
+interface SignBitQuery {
+  signBits: Uint32Array;
+  count: number;
+  /** Holds 1 at the id of each chunk that may be returned. Null admits all. */
+  scopeMask: Uint8Array | null;
+}
+
+// The two word loops are written out because Hermes does not inline calls.
+function scanBlock({ chunkIds, signBits }: SignBitBlock, query: SignBitQuery, nearest: NearestChunks): void {
+  const { signBits: queryBits, count, scopeMask } = query;
   const bitCounts = getBitCountTable();
   const wordCount = queryBits.length;
-  const chunkIdsByDistance = Array.from({ length: wordCount * 32 + 1 }, (): number[] => []);
-  // The least distance that admits `count` chunks so far, and how many chunks are within it.
-  let maxDistance = wordCount * 32;
-  let keptCount = 0;
-
-  function keepChunk(chunkId: number, distance: number): void {
-    chunkIdsByDistance[distance]!.push(chunkId);
-    keptCount++;
-    while (keptCount - chunkIdsByDistance[maxDistance]!.length >= count) {
-      keptCount -= chunkIdsByDistance[maxDistance]!.length;
-      maxDistance--;
+  const leadingWordCount = wordCount >> 2;
+  for (let index = 0; index < chunkIds.length; index++) {
+    if (scopeMask !== null && scopeMask[chunkIds[index]!] !== 1) continue;
+    const offset = index * wordCount;
+    let distance = 0;
+    for (let word = 0; word < leadingWordCount; word++) {
+      const difference = signBits[offset + word]! ^ queryBits[word]!;
+      distance += bitCounts[difference & 0xffff]! + bitCounts[difference >>> 16]!;
     }
+    if (distance > (nearest.maxDistance >> 2) + EARLY_REJECTION_MARGIN) continue;
+    for (let word = leadingWordCount; word < wordCount; word++) {
+      const difference = signBits[offset + word]! ^ queryBits[word]!;
+      distance += bitCounts[difference & 0xffff]! + bitCounts[difference >>> 16]!;
+    }
+    if (distance <= nearest.maxDistance) keepChunk(nearest, chunkIds[index]!, distance, count);
   }
+}
 
+/** Collects the `query.count` chunks whose sign bits are nearest by Hamming distance, one block at a time. */
+export function createSignBitScan(query: SignBitQuery) {
+  const bitCount = query.signBits.length * 32;
+  const idsByDistance = Array.from({ length: bitCount + 1 }, (): number[] => []);
+  const nearest: NearestChunks = { idsByDistance, maxDistance: bitCount, keptCount: 0 };
   return {
-    scanBlock({ chunkIds, signBits }: SignBitBlock): void {
-      for (let index = 0; index < chunkIds.length; index++) {
-        if (scopeMask && !scopeMask[chunkIds[index]!]) continue;
-        const offset = index * wordCount;
-        let distance = 0;
-        for (let word = 0; word < wordCount; word++) {
-          const difference = signBits[offset + word]! ^ queryBits[word]!;
-          distance += bitCounts[difference & 0xffff]! + bitCounts[difference >>> 16]!;
-        }
-        if (distance <= maxDistance) keepChunk(chunkIds[index]!, distance);
-      }
-    },
+    scanBlock: (block: SignBitBlock): void => scanBlock(block, query, nearest),
     listNearestChunkIds: (): number[] =>
-      chunkIdsByDistance
-        .slice(0, maxDistance + 1)
+      idsByDistance
+        .slice(0, nearest.maxDistance + 1)
         .flat()
-        .slice(0, count),
+        .slice(0, query.count),
   };
 }

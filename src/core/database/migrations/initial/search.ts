@@ -27,9 +27,7 @@ const chunksSchema = [
   // Maps a keyword match to its source without reading the page that holds the text.
   `CREATE INDEX chunkSources ON chunks (id, sourceId)`,
   `CREATE VIRTUAL TABLE chunkIndex USING fts5 (terms, tokenize = 'ascii', prefix = '1')`,
-  // Without secure-delete, FTS5 keeps the terms of a deleted row until a later merge.
-  `INSERT INTO chunkIndex (chunkIndex, rank) VALUES ('secure-delete', 1)`,
-  // A secure delete is too slow to run for a whole book in the transaction that deletes it, so it is queued.
+  // Erasing a book's terms takes too long for the transaction that deletes it, so they are queued.
   `CREATE TABLE deletedChunks (chunkId INTEGER PRIMARY KEY)`,
   `CREATE TRIGGER queueDeletedChunk AFTER DELETE ON chunks BEGIN
     INSERT INTO deletedChunks (chunkId) VALUES (old.id);
@@ -45,6 +43,7 @@ const titlesSchema = [
   `CREATE VIRTUAL TABLE titleIndex USING fts5 (
     terms, content = 'sourceTitles', content_rowid = 'id', tokenize = 'ascii'
   )`,
+  // Without secure-delete, FTS5 keeps the terms of a deleted row until a later merge.
   `INSERT INTO titleIndex (titleIndex, rank) VALUES ('secure-delete', 1)`,
   `CREATE TRIGGER indexInsertedTitle AFTER INSERT ON sourceTitles BEGIN
     INSERT INTO titleIndex (rowid, terms) VALUES (new.id, new.terms);

@@ -1,4 +1,3 @@
-import { Buffer } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -28,7 +27,10 @@ export function createSilence(durationMs: number): Int16Array {
 export function createWavFileFrom(parts: Int16Array[]): Promise<ExternalFile> {
   const data = new Uint8Array(concatenateSamples(parts).buffer);
   const header = createWavHeader(data.length, { sampleRateHz: PCM_SAMPLE_RATE_HZ, channelCount: 1 });
-  return createExternalFile('Meeting.wav', Buffer.concat([header, data]), 'audio/wav');
+  const bytes = new Uint8Array(header.length + data.length);
+  bytes.set(header);
+  bytes.set(data, header.length);
+  return createExternalFile('Meeting.wav', bytes, 'audio/wav');
 }
 
 /** Returns the recording's transcription state and the paragraphs of its transcript. */

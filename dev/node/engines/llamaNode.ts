@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { loadModel, type LlamaCompletionOptions, type LlamaModelOptions } from '@fugood/llama.node';
 import type { NativeCompletionResult, NativeTokenizeResult } from 'llama.rn';
 
@@ -5,6 +7,17 @@ import type { InitLlama } from '../../../src/adapters/engines/llamaContext';
 
 /** llama.node turns these samplers on by default, which makes even temperature 0 random. llama.rn does not. */
 const PHONE_SAMPLING_DEFAULTS = { xtc_probability: 0, dry_multiplier: 0 };
+
+/** llama.node can resolve while token callbacks are still queued. llama.rn delivers them first. */
+async function waitUntilStable(getTokenCount: () => number): Promise<void> {
+  let previousCount;
+  do {
+    previousCount = getTokenCount();
+    // Two turns include one whole poll phase, in which Node runs queued native callbacks.
+    await setImmediate();
+    await setImmediate();
+  } while (getTokenCount() !== previousCount);
+}
 
 /** llama.node, with the behaviour of llama.rn's `initLlama`. */
 export const initLlama: InitLlama = async (params) => {
@@ -31,18 +44,12 @@ export const initLlama: InitLlama = async (params) => {
       if (isCompleting) throw new Error('Context is busy');
       isCompleting = true;
       const nodeOptions = { ...PHONE_SAMPLING_DEFAULTS, ...options } as LlamaCompletionOptions;
-      // llama.node can resolve before it has delivered its last tokens. llama.rn delivers them first.
-      let streamedLength = 0;
-      let isSettled = false;
+      let receivedTokenCount = 0;
       const result = await complete(nodeOptions, (data) => {
-        if (isSettled) return;
-        streamedLength += data.token.length;
+        receivedTokenCount += 1;
         onToken?.(data);
-      }).finally(() => {
-        isSettled = true;
-        isCompleting = false;
-      });
-      if (streamedLength < result.text.length) onToken?.({ token: result.text.slice(streamedLength) });
+      }).finally(() => (isCompleting = false));
+      await waitUntilStable(() => receivedTokenCount);
       // llama.rn rejects a prompt that alone exceeds the context.
       if (result.context_full && result.text === '') throw new Error('Context is full');
       // llama.node declares `stopped_limit` but sets `stopped_limited`.

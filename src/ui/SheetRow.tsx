@@ -24,7 +24,7 @@ export function SheetRow({ label, description, color, leading, trailing, ...prop
     >
       {leading}
       <View style={styles.texts}>
-        <Text weight="medium" color={color}>
+        <Text weight="medium" color={color} align="left">
           {label}
         </Text>
         {description ? (

@@ -1,6 +1,6 @@
 // @exodus/bytes takes a global Buffer to mean that TextDecoder is Node's, but these presets install Expo's
 // UTF-8-only one. A phone has no global Buffer, so loading without it selects the code that a phone runs.
 const nodeBuffer = globalThis.Buffer;
-globalThis.Buffer = undefined;
+Object.assign(globalThis, { Buffer: undefined });
 require('@exodus/bytes/encoding-lite.js');
-globalThis.Buffer = nodeBuffer;
+Object.assign(globalThis, { Buffer: nodeBuffer });

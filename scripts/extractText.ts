@@ -40,7 +40,7 @@ async function main(): Promise<void> {
   try {
     // npm runs a script in the project's root, and keeps the caller's directory in INIT_CWD.
     console.log(
-      await extractText(session, path.resolve(process.env.INIT_CWD ?? '', filePath), values.password),
+      await extractText(session, path.resolve(String(process.env.INIT_CWD ?? ''), filePath), values.password),
     );
   } finally {
     await session.close();

@@ -120,3 +120,12 @@ test('editing categories', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: /^Teaching,/ }).click();
   await capture('knowledge-category-empty');
 });
+
+test('embedding that waits for the battery', async ({ app, page, capture }) => {
+  await app.open({ start: 'models', controls: { battery: 'low' } });
+  await app.evaluate(({ services }) =>
+    services.knowledge.createNote({ title: 'Budget', body: 'The budget is 960 euros.' }),
+  );
+  await expect(page.getByText('Paused until the battery is charged.')).toBeVisible();
+  await capture('knowledge-embedding-paused');
+});

@@ -94,7 +94,7 @@ test('playing', async ({ app, page, capture }) => {
   await openWorkspace(page);
   await getButton(page, /^0:32\./).click();
   await getButton(page, 'Play').click();
-  await capture('workspace-playing', { narrow: true });
+  await capture('workspace-playing');
 
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 900);
@@ -111,7 +111,7 @@ test('editing', async ({ app, page, capture }) => {
   await getButton(page, 'Edit transcript').click();
   const input = page.getByLabel('Paragraph at 0:14');
   await input.fill((await input.inputValue()).replace('fragile', 'weak'));
-  await capture('workspace-editing', { narrow: true });
+  await capture('workspace-editing');
 
   await getButton(page, 'Stop editing').click();
   await capture('workspace-unsaved-changes');
@@ -122,6 +122,18 @@ test('editing', async ({ app, page, capture }) => {
   await getButton(page, 'Transcribe again').click();
   await expect(page.getByText('This will replace your edits in 1 paragraph.')).toBeVisible();
   await capture('workspace-transcribe-again');
+});
+
+// These states scroll and measure their text, so they open at the narrow size instead of being resized.
+test('playing and editing at 320 points', async ({ app, page, capture }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openTranscribedLecture({ app, page });
+  await getButton(page, /^0:14\./).click();
+  await getButton(page, 'Play').click();
+  await capture('workspace-playing-320');
+
+  await getButton(page, 'Edit transcript').click();
+  await capture('workspace-editing-320');
 });
 
 test('find and replace', async ({ app, page, capture }) => {

@@ -20,6 +20,13 @@ test.each(['C++', '(a', 'a.b', '[x]', '\\', 'a-b', '$1'])('treats the query %s a
   expect(replaceAll([`aXb ${query} z`], query, 'Y')).toEqual({ 0: 'aXb Y z' });
 });
 
+test('searches for one Latin letter only as a whole word', () => {
+  expect([replaceAll(['plan b'], 'b', 'B'), replaceAll(['plan b'], 'b', 'B', true)]).toEqual([
+    {},
+    { 0: 'plan B' },
+  ]);
+});
+
 test('treats the replacement as text', () => {
   expect(replaceAll(['ten euros'], 'ten', '$&10')).toEqual({ 0: '$&10 euros' });
 });

@@ -12,9 +12,13 @@ export interface TranscriptMatch {
 /** A letter, mark or digit of a script that separates words with spaces. */
 const WORD_CHARACTER = '(?![\\u0e00-\\u0e7f\\u3000-\\u9fff])[\\p{L}\\p{M}\\p{N}]';
 
-/** Matches `query` literally and without regard to case. Returns null for a blank query. */
-function createPattern({ query, isWholeWord }: FindOptions): RegExp | null {
-  if (query.trim() === '') return null;
+/** One Latin letter, the first keystroke of most queries, would match about 15,000 times in three hours of speech. */
+export function isSearchable({ query, isWholeWord }: FindOptions): boolean {
+  return query.trim() !== '' && (isWholeWord || !/^[a-z]$/i.test(query));
+}
+
+/** Matches `query` literally and without regard to case. */
+function createPattern({ query, isWholeWord }: FindOptions): RegExp {
   const literal = query
     .replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&')
     // The iOS keyboard types curly quotes, and Whisper writes straight ones.
@@ -24,8 +28,8 @@ function createPattern({ query, isWholeWord }: FindOptions): RegExp | null {
 }
 
 export function findMatches(paragraphTexts: readonly string[], options: FindOptions): TranscriptMatch[] {
+  if (!isSearchable(options)) return [];
   const pattern = createPattern(options);
-  if (!pattern) return [];
   return paragraphTexts.flatMap((text, paragraphIndex) =>
     Array.from(text.matchAll(pattern), (match) => ({
       paragraphIndex,

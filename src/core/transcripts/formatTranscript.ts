@@ -1,4 +1,5 @@
 import type { Paragraph } from '../recordings/paragraphStore';
+import { createYielder } from '../runtime/yielder';
 
 export type ExportFormat = 'text' | 'markdown' | 'srt';
 
@@ -36,19 +37,11 @@ function escapeMarkdown(text: string): string {
 }
 
 /** One cue per segment, because a paragraph is too long for a subtitle. */
-function formatSrtCues(paragraphs: readonly Paragraph[]): string[] {
-  return paragraphs
-    .flatMap(({ text, segments }) =>
-      segments.map((segment, index) => ({
-        ...segment,
-        text: collapseWhitespace(text.slice(segment.offset, segments[index + 1]?.offset)),
-      })),
-    )
-    .filter((cue) => cue.text !== '')
-    .map(
-      (cue, index) =>
-        `${index + 1}\n${formatSrtTime(cue.startMs)} --> ${formatSrtTime(cue.endMs)}\n${cue.text}`,
-    );
+function formatSrtCues({ text, segments }: Paragraph): string[] {
+  return segments.flatMap(({ offset, startMs, endMs }, index) => {
+    const cueText = collapseWhitespace(text.slice(offset, segments[index + 1]?.offset));
+    return cueText === '' ? [] : `${formatSrtTime(startMs)} --> ${formatSrtTime(endMs)}\n${cueText}`;
+  });
 }
 
 function labelUnclearParagraph(paragraph: Paragraph, unclearLabel: string): Paragraph {
@@ -56,26 +49,40 @@ function labelUnclearParagraph(paragraph: Paragraph, unclearLabel: string): Para
   return { ...paragraph, text: `[${unclearLabel}]`, segments: [{ offset: 0, startMs, endMs }] };
 }
 
-function formatBlocks(format: ExportFormat, title: string, paragraphs: readonly Paragraph[]): string[] {
-  switch (format) {
-    case 'text':
-      return [title, ...paragraphs.map(({ startMs, text }) => `[${formatClockTime(startMs)}] ${text}`)];
-    case 'markdown':
-      return [
-        `# ${escapeMarkdown(title)}`,
-        ...paragraphs.map(({ startMs, text }) => `**${formatClockTime(startMs)}** ${escapeMarkdown(text)}`),
-      ];
-    case 'srt':
-      return formatSrtCues(paragraphs);
-  }
+/** A document is a list of blocks with a blank line between them. */
+interface Layout {
+  formatParagraph(paragraph: Paragraph): string[];
+  completeBlocks(blocks: string[], title: string): string[];
 }
 
-export function formatTranscript(
+const LAYOUTS: Record<ExportFormat, Layout> = {
+  text: {
+    formatParagraph: ({ startMs, text }) => [`[${formatClockTime(startMs)}] ${text}`],
+    completeBlocks: (blocks, title) => [title, ...blocks],
+  },
+  markdown: {
+    formatParagraph: ({ startMs, text }) => [`**${formatClockTime(startMs)}** ${escapeMarkdown(text)}`],
+    completeBlocks: (blocks, title) => [`# ${escapeMarkdown(title)}`, ...blocks],
+  },
+  srt: {
+    formatParagraph: formatSrtCues,
+    completeBlocks: (cues) => cues.map((cue, index) => `${index + 1}\n${cue}`),
+  },
+};
+
+export async function formatTranscript(
   format: ExportFormat,
   { title, paragraphs, unclearLabel }: TranscriptDocument,
-): string {
-  const exportedParagraphs = paragraphs
-    .map((paragraph) => (paragraph.isUnclear ? labelUnclearParagraph(paragraph, unclearLabel) : paragraph))
-    .filter((paragraph) => paragraph.text !== '');
-  return `${formatBlocks(format, title, exportedParagraphs).join('\n\n')}\n`;
+): Promise<string> {
+  const layout = LAYOUTS[format];
+  const yieldToEventLoop = createYielder();
+  const blocks: string[] = [];
+  for (const paragraph of paragraphs) {
+    const labelledParagraph = paragraph.isUnclear
+      ? labelUnclearParagraph(paragraph, unclearLabel)
+      : paragraph;
+    if (labelledParagraph.text !== '') blocks.push(...layout.formatParagraph(labelledParagraph));
+    await yieldToEventLoop();
+  }
+  return `${layout.completeBlocks(blocks, title).join('\n\n')}\n`;
 }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isSearchable } from '../../../../core/transcripts/findAndReplace';
 import { useFormatters } from '../../../../state/useFormatters';
 import { Button } from '../../../../ui/Button';
 import { Chip } from '../../../../ui/Chip';
@@ -63,7 +64,7 @@ export function FindBar({ find, canReplace }: { find: TranscriptFind; canReplace
         )}
         <View style={styles.navigation}>
           <Text tabular variant="secondary" color="secondaryText" aria-live="polite">
-            {find.query.trim() === '' ? null : summary}
+            {isSearchable(find) ? summary : null}
           </Text>
           <IconButton
             icon={ChevronUp}

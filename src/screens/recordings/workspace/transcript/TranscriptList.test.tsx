@@ -99,6 +99,16 @@ test('a seek to a distant paragraph resumes following', async () => {
   expect(screen.queryByRole('button', { name: 'Back to playback' })).not.toBeOnTheScreen();
 });
 
+test('the return to the start at the end of the audio does not resume following', async () => {
+  const { updatePosition } = await renderThreeHourTranscript();
+  await updatePosition(5 * PARAGRAPH_DURATION_MS);
+  await dragList();
+
+  await updatePosition(0);
+
+  expect(screen.getByRole('button', { name: 'Back to playback' })).toBeOnTheScreen();
+});
+
 test('typing offers the way back to playback', async () => {
   await renderThreeHourTranscript({ onChangeText: () => {} });
 

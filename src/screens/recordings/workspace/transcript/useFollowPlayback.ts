@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Paragraph } from '../../../../core/recordings/paragraphStore';
@@ -30,16 +29,16 @@ export function useFollowPlayback({ currentIndex, match, isEditing }: FollowInpu
   const listRef = useRef<FlashListRef<Paragraph>>(null);
   const pendingScrollCountRef = useRef(0);
   const isMotionReduced = useReducedMotion();
-  const { width } = useWindowDimensions();
   const [isLoaded, setIsLoaded] = useState(false);
   const [isSuspended, setIsSuspended] = useState(false);
   const [viewableIndexes, setViewableIndexes] = useState<(number | null)[]>([]);
 
-  // A jump past the neighbouring paragraphs is a seek, and the user expects to see where it landed.
+  // A jump past the neighbouring paragraphs is a seek, and the user expects to see where it landed. The return to
+  // the start at the end of the audio is not, and must not move the text that is being read or edited.
   const [previousIndex, setPreviousIndex] = useState(currentIndex);
   if (currentIndex !== previousIndex) {
     setPreviousIndex(currentIndex);
-    if (Math.abs(currentIndex - previousIndex) > 1) setIsSuspended(false);
+    if (currentIndex > 0 && Math.abs(currentIndex - previousIndex) > 1) setIsSuspended(false);
   }
   // Closing the find bar leaves the list at the match.
   if (match && !isSuspended) setIsSuspended(true);
@@ -55,14 +54,14 @@ export function useFollowPlayback({ currentIndex, match, isEditing }: FollowInpu
     },
   );
 
-  // `isEditing` and `width` change the height of every row.
+  // `isEditing` changes the height of every row.
   useEffect(() => {
     if (!isLoaded || targetIndex === undefined) return;
     // `viewPosition` keeps a match in view in a paragraph that is taller than the list.
     const placement =
       matchFraction === undefined ? { viewOffset: -CONTEXT_HEIGHT } : { viewPosition: matchFraction };
     void scrollToIndex({ index: targetIndex, ...placement });
-  }, [isLoaded, targetIndex, matchFraction, isEditing, width]);
+  }, [isLoaded, targetIndex, matchFraction, isEditing]);
 
   const suspend = useCallback(() => setIsSuspended(true), []);
   const resume = useCallback(() => setIsSuspended(false), []);

@@ -52,8 +52,11 @@ export function createRetriever(db: ContentDatabase, vectorSearch: VectorSearch)
     const keywordChunks = await searchKeywords(db, request);
     throwIfAborted(request.signal);
     const vectors = await vectorSearch.searchQuestion(request, request.signal);
-    const { chunkIds, leadingChunkIds } = rankChunks(keywordChunks, vectors.chunks, vectors.minSimilarity);
     const smallScopeChunkIds = await listSmallScopeChunks(db, request.scope);
+    const { chunkIds, leadingChunkIds } = rankChunks(keywordChunks, vectors.chunks, {
+      minCoverage: smallScopeChunkIds ? RELEVANCE.minSmallScopeCoverage : RELEVANCE.minCoverage,
+      minSimilarity: vectors.minSimilarity,
+    });
 
     const hasHit = leadingChunkIds.length > 0;
     const offeredIds = hasHit ? leadingChunkIds : [...new Set([...chunkIds, ...(smallScopeChunkIds ?? [])])];

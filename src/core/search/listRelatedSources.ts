@@ -23,19 +23,25 @@ async function sampleTexts(db: ContentDatabase, sourceId: string): Promise<strin
   return rows.map(({ text }) => text);
 }
 
-/** Weighs each term by how many of `texts` hold it. Short words are left out. */
-async function listFrequentTerms(texts: readonly string[]): Promise<QueryTerm[]> {
+/** `sampleCount` is how many of the sampled texts hold the term. */
+type SampledTerm = QueryTerm & { sampleCount: number };
+
+/** Short words are left out. */
+async function listFrequentTerms(texts: readonly string[]): Promise<SampledTerm[]> {
   const yieldIfNeeded = createYielder();
-  const termsByText = new Map<string, QueryTerm>();
+  const termsByText = new Map<string, SampledTerm>();
   for (const text of texts) {
     for (const term of listQueryTerms(text)) {
       if (term.lengthFactor < RELATED_SOURCES.minLengthFactor) continue;
-      termsByText.set(term.text, { ...term, weight: 1 + (termsByText.get(term.text)?.weight ?? 0) });
+      termsByText.set(term.text, {
+        ...term,
+        sampleCount: 1 + (termsByText.get(term.text)?.sampleCount ?? 0),
+      });
     }
     await yieldIfNeeded();
   }
   return [...termsByText.values()]
-    .sort((first, second) => second.weight - first.weight)
+    .sort((first, second) => second.sampleCount - first.sampleCount)
     .slice(0, RELATED_SOURCES.countedTermCount);
 }
 
@@ -47,7 +53,7 @@ export async function listRelatedSources(
   const frequentTerms = await countTerms(db, await listFrequentTerms(await sampleTexts(db, sourceId)));
   const terms = frequentTerms
     .filter(({ chunkCount }) => chunkCount > 1)
-    .sort((first, second) => second.weight * second.rarity - first.weight * first.rarity)
+    .sort((first, second) => second.sampleCount * second.rarity - first.sampleCount * first.rarity)
     .slice(0, RELATED_SOURCES.termCount);
   const isOtherSource = sql<SqlBool>`sourceId != ${sourceId}`;
   const chunkIds = await matchChunks(db, pruneCommonTerms(terms), isOtherSource, KEYWORDS.candidateCount);

@@ -1,4 +1,4 @@
-import { RANK_FUSION_CONSTANT, RELEVANCE, SELECTION } from './retrievalParameters';
+import { RANK_FUSION_CONSTANT, SELECTION } from './retrievalParameters';
 import type { SearchScope } from './SearchScope';
 
 export interface Question {
@@ -36,9 +36,9 @@ function fuseRanks(lists: readonly (readonly ScoredChunk[])[]): number[] {
   return [...scoresByChunkId].sort((first, second) => second[1] - first[1]).map(([chunkId]) => chunkId);
 }
 
-function listKeywordLeaders(chunks: readonly KeywordChunk[]): ScoredChunk[] {
+function listKeywordLeaders(chunks: readonly KeywordChunk[], minCoverage: number): ScoredChunk[] {
   const bestScore = chunks[0]?.score ?? 0;
-  if (!chunks.some(({ coverage }) => coverage >= RELEVANCE.minCoverage)) return [];
+  if (!chunks.some(({ coverage }) => coverage >= minCoverage)) return [];
   return chunks.filter(({ score }) => score >= bestScore * SELECTION.minKeywordScoreRatio);
 }
 
@@ -52,9 +52,9 @@ function listVectorLeaders(chunks: readonly ScoredChunk[], minSimilarity: number
 export function rankChunks(
   keywordChunks: readonly KeywordChunk[],
   vectorChunks: readonly ScoredChunk[],
-  minSimilarity: number,
+  { minCoverage, minSimilarity }: { minCoverage: number; minSimilarity: number },
 ): Ranking {
-  const keywordLeaders = listKeywordLeaders(keywordChunks);
+  const keywordLeaders = listKeywordLeaders(keywordChunks, minCoverage);
   const vectorLeaders = listVectorLeaders(vectorChunks, minSimilarity);
   const leaderIds = new Set([...keywordLeaders, ...vectorLeaders].map(({ chunkId }) => chunkId));
   const chunkIds = fuseRanks([

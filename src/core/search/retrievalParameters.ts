@@ -40,7 +40,7 @@ export const KEYWORDS = {
 
 export const VECTORS = {
   /** The nearest chunks by Hamming distance that are rescored by cosine. */
-  rescoreCount: 200,
+  rescoreCount: 160,
   candidateCount: 10,
   previousQuestionWeight: 0.5,
 };
@@ -52,6 +52,8 @@ export const RELEVANCE = {
   minScopeChunkCount: 100,
   /** Keyword search hits if a chunk holds this weighted share of the question's terms. */
   minCoverage: 0.27,
+  /** A miss in a small scope sends more passages instead of refusing, so a hit needs more evidence there. */
+  minSmallScopeCoverage: 0.4,
   /** Above 1, so that function words add little to the coverage. */
   rarityExponent: 1.5,
   /** An n-gram that no chunk holds often just spans two words, so it counts less against the coverage. */

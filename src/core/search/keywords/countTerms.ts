@@ -17,7 +17,10 @@ function computeRarity(chunkCount: number, totalCount: number): number {
   return Math.log(1 + (Math.max(0, totalCount - matchCount) + 0.5) / (matchCount + 0.5));
 }
 
-export async function countTerms(db: ContentDatabase, terms: readonly QueryTerm[]): Promise<CountedTerm[]> {
+export async function countTerms<Term extends QueryTerm>(
+  db: ContentDatabase,
+  terms: readonly Term[],
+): Promise<(Term & CountedTerm)[]> {
   const { rows } = await sql<{ chunkCount: number; totalCount: number }>`
     SELECT
       (SELECT count(*) FROM (

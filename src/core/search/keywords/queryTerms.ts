@@ -11,12 +11,12 @@ export interface QueryTerm {
   substrings: string[];
   /** Below 1 for a short word, which is more often a function word. */
   lengthFactor: number;
-  weight: number;
+  isFromPreviousQuestion: boolean;
 }
 
-type UnweightedTerm = Omit<QueryTerm, 'weight'>;
+type Term = Omit<QueryTerm, 'isFromPreviousQuestion'>;
 
-function toWordTerm(word: string): UnweightedTerm {
+function toWordTerm(word: string): Term {
   const characters = [...word];
   const isPrefix = characters.length >= KEYWORDS.minStemLength && !/\d/.test(word);
   const stemLength = Math.max(KEYWORDS.minStemLength, Math.min(KEYWORDS.stemLength, characters.length - 1));
@@ -30,7 +30,7 @@ function toWordTerm(word: string): UnweightedTerm {
   };
 }
 
-function toTerms({ text, gramLength }: Word): UnweightedTerm[] {
+function toTerms({ text, gramLength }: Word): Term[] {
   if (!gramLength) return [toWordTerm(text)];
   const grams = listGrams(text, gramLength);
   const shared = { isGram: true, lengthFactor: 1 };
@@ -44,16 +44,16 @@ function toTerms({ text, gramLength }: Word): UnweightedTerm[] {
   }));
 }
 
-/** Returns the distinct terms of `question`, then those that only `previousQuestion` has, at a lower weight. */
+/** Returns the distinct terms of `question`, then those that only `previousQuestion` has. */
 export function listQueryTerms(question: string, previousQuestion = ''): QueryTerm[] {
   const termsByText = new Map<string, QueryTerm>();
-  const addTerms = (text: string, weight: number) => {
+  const addTerms = (text: string, isFromPreviousQuestion: boolean) => {
     for (const term of splitWords(text.slice(0, KEYWORDS.maxQuestionLength)).flatMap(toTerms)) {
-      if (!termsByText.has(term.text)) termsByText.set(term.text, { ...term, weight });
+      if (!termsByText.has(term.text)) termsByText.set(term.text, { ...term, isFromPreviousQuestion });
     }
   };
-  addTerms(question, 1);
-  addTerms(previousQuestion, KEYWORDS.previousQuestionWeight);
+  addTerms(question, false);
+  addTerms(previousQuestion, true);
   return [...termsByText.values()].slice(0, KEYWORDS.maxTermCount);
 }
 

@@ -11,20 +11,17 @@ export interface AnalyzedChunk {
   titleTerms: string | null;
 }
 
-function getRankingWeight({ weight, rarity, lengthFactor }: CountedTerm): number {
-  return weight * rarity * lengthFactor;
+function getRankingWeight({ isFromPreviousQuestion, rarity, lengthFactor }: CountedTerm): number {
+  return rarity * lengthFactor * (isFromPreviousQuestion ? KEYWORDS.previousQuestionWeight : 1);
 }
 
-function getCoverageWeight({ weight, rarity, isGram, chunkCount }: CountedTerm): number {
-  return (
-    weight *
-    rarity ** RELEVANCE.rarityExponent *
-    (isGram && chunkCount === 0 ? RELEVANCE.absentGramFactor : 1)
-  );
+function getCoverageWeight({ rarity, isGram, chunkCount }: CountedTerm): number {
+  return rarity ** RELEVANCE.rarityExponent * (isGram && chunkCount === 0 ? RELEVANCE.absentGramFactor : 1);
 }
 
 function computeWeightedMean(values: readonly number[], weights: readonly number[]): number {
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+  if (totalWeight === 0) return 0;
   return values.reduce((sum, value, index) => sum + value * weights[index]!, 0) / totalWeight;
 }
 
@@ -34,7 +31,10 @@ export async function rerankChunks(
   terms: readonly CountedTerm[],
 ): Promise<KeywordChunk[]> {
   const rankingWeights = terms.map(getRankingWeight);
-  const coverageWeights = terms.map(getCoverageWeight);
+  // Words cannot tell a follow-up from a new subject, so a chunk may cover either question.
+  const coverageWeightsByQuestion = [false, true].map((isPrevious) =>
+    terms.map((term) => (term.isFromPreviousQuestion === isPrevious ? getCoverageWeight(term) : 0)),
+  );
   const meanLength =
     candidates.reduce((sum, candidate) => sum + candidate.terms.length, 0) / candidates.length;
   const yieldIfNeeded = createYielder();
@@ -53,7 +53,9 @@ export async function rerankChunks(
     chunks.push({
       chunkId: candidate.chunkId,
       score: (Math.max(...sentenceScores) + chunkScore) * (1 + KEYWORDS.bm25RankBonus / (1 + rank)),
-      coverage: computeWeightedMean(chunkMatches, coverageWeights),
+      coverage: Math.max(
+        ...coverageWeightsByQuestion.map((weights) => computeWeightedMean(chunkMatches, weights)),
+      ),
     });
     await yieldIfNeeded();
   }

@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
 
-import { isAbortError, throwIfAborted } from '../../runtime/abort';
+import { AbortError, isAbortError, withAbortController } from '../../runtime/abort';
 import type { CoreContext } from '../../runtime/CoreContext';
 import { createWorker } from '../../runtime/worker';
 import { createYielder } from '../../runtime/yielder';
@@ -50,17 +50,24 @@ export function createEmbeddingQueue(context: CoreContext, { models, inference }
     store.set(progressAtom, null);
   }
 
+  /** Leaving the foreground aborts the job, which would otherwise wait in the scheduler. */
+  function embedChunk(text: string): Promise<Float32Array> {
+    return withAbortController([tasks.shutdownSignal], async (controller) => {
+      if (adapters.appLifecycle.getState() !== 'active') throw new AbortError();
+      const unsubscribe = adapters.appLifecycle.subscribe(
+        (state) => state !== 'active' && controller.abort(),
+      );
+      const options = { priority: 'background', signal: controller.signal } as const;
+      return inference.withEmbedder(options, (engine) => engine.embedDocument(text)).finally(unsubscribe);
+    });
+  }
+
   async function embedNextChunks(sourceId: string): Promise<void> {
     const chunks = await listUnembeddedChunks(db, embedderId, sourceId, CHUNKS_PER_TRANSACTION);
     const vectors: ChunkVector[] = [];
     // One job per chunk lets a question take the engine between any two.
     for (const { chunkId, text } of chunks) {
-      throwIfAborted(tasks.shutdownSignal);
-      const options = { priority: 'background', signal: tasks.shutdownSignal } as const;
-      vectors.push({
-        chunkId,
-        vector: await inference.withEmbedder(options, (engine) => engine.embedDocument(text)),
-      });
+      vectors.push({ chunkId, vector: await embedChunk(text) });
       await yieldIfNeeded();
     }
     if (vectors.length > 0) await saveEmbeddings(db, embedderId, vectors);
@@ -80,7 +87,6 @@ export function createEmbeddingQueue(context: CoreContext, { models, inference }
   }
 
   async function processNextBatch(): Promise<boolean> {
-    if (adapters.appLifecycle.getState() !== 'active') return false;
     await yieldIfNeeded();
     const source = await findNextSource();
     if (!source) {

@@ -23,7 +23,7 @@ test('check 8: a recording is cited only after it is added to the knowledge base
   await app.pressButton(/^Kickoff/);
   await app.pressButton('Add to knowledge base');
   await app.user.press(await screen.findByRole('radio', { name: 'General' }));
-  await screen.findByText('Added to knowledge base');
+  await screen.findByText('In knowledge base');
   await app.pressButton('Back');
   await openNewChat(app);
   await submitQuestion(app, BUDGET_QUESTION);

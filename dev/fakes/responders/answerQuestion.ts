@@ -4,6 +4,8 @@ import { splitSentences } from '../../../src/core/text/splitSentences';
 import type { CompletionRequest } from '../../../src/ports/LanguageModel';
 
 const MAX_SENTENCE_LENGTH = 300;
+/** Skips headings and greetings. */
+const MIN_SUMMARY_SENTENCE_LENGTH = 60;
 const STEM_LENGTH = 5;
 const NO_MODEL_ANSWER = 'No language model is loaded in this preview, so only your sources can be quoted.';
 const STOP_WORDS = new Set(
@@ -56,8 +58,9 @@ function takeFirstPerPassage(sentences: Sentence[]): Sentence[] {
 
 /** Returns the best sentence of up to two passages. A match in the title counts a third. */
 function findMatches(sentences: Sentence[], question: string): Sentence[] {
-  const questionStems = [...listStems(question)];
-  const countMatches = (text: string) => questionStems.filter((stem) => listStems(text).has(stem)).length;
+  const questionStems = listStems(question);
+  const countMatches = (text: string) =>
+    [...listStems(text)].filter((stem) => questionStems.has(stem)).length;
   const ranked = sentences
     .map((sentence) => ({
       ...sentence,
@@ -79,7 +82,10 @@ export function answerQuestion({ messages: [system, user] }: CompletionRequest):
   if (system?.text !== CHAT_SYSTEM_PROMPT || !user) return null;
   const sentences = listSentences(user.text);
   if (user.text.endsWith(TASK_INSTRUCTIONS.summarizeSection)) {
-    return citeSentences(takeFirstPerPassage(sentences).slice(0, 4));
+    const longSentences = sentences.filter(({ text }) => text.length >= MIN_SUMMARY_SENTENCE_LENGTH);
+    return citeSentences(
+      takeFirstPerPassage(longSentences.length > 0 ? longSentences : sentences).slice(0, 4),
+    );
   }
 
   const question = readSection(user.text, 'question');

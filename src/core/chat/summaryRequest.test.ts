@@ -41,3 +41,7 @@ test.each([
 ])('whether %j names the title %j is %s', (question, title, expected) => {
   expect(mentionsTitle(question, title)).toBe(expected);
 });
+
+test('does not take the words of a title for a request', () => {
+  expect(asksForWholeSummary('Who attended the weekly recap?', 'Weekly recap')).toBe(false);
+});

@@ -8,7 +8,7 @@ const SUMMARY_PATTERNS = [
   /^(s il (te|vous) plait )?resume\b|\b(resume[rz]|(un|le|bref|court) resume|synthetise[rz]?|une synthese|(points|idees) (cles|principa(ux|les)))\b|^de quoi (ca )?parle\b/,
   /\bfass(e|t|en)?\b.* zusammen\b|\b(zusammen(zu)?fass(en|ung)|wichtigsten punkte|kernaussagen)\b|^worum geht/,
   /要約|まとめて|概要|要点/,
-  /요약|정리해|핵심 내용/,
+  /요약|정리해|핵심 ?내용/,
   /总结|總結|概括|概述|摘要|主要内容/,
 ];
 
@@ -16,7 +16,7 @@ const SUMMARY_PATTERNS = [
 const NARROWING_PATTERNS = [
   /\b(about|regarding|concerning|sobre|acerca|concernant|a propos|au sujet|uber|zum thema) \S/,
   /\b(chapter|section|page|capitulo|seccion|pagina|chapitre|kapitel|abschnitt|seite)s? \d/,
-  /(?<!こ[のれ].{0,6})(について|に関する)|에 (대해|대한|관한)|关于|有关|(第|제) ?\S+ ?(章|节|節|页|장)/,
+  /(?<!こ[のれ].{0,6})(について|に関する)|에 ?(대해|대한|관한)|关于|有关|(第|제) ?\S+ ?(章|节|節|页|장)/,
 ];
 
 function toSearchableText(text: string): string {
@@ -52,5 +52,5 @@ export function asksForSummary(question: string): boolean {
 /** True if `question` asks for a summary of all of the source named `title`, not of one subject or part. */
 export function asksForWholeSummary(question: string, title: string): boolean {
   const text = toSearchableText(removeTitle(question, title) ?? question);
-  return asksForSummary(question) && !NARROWING_PATTERNS.some((pattern) => pattern.test(text));
+  return asksForSummary(text) && !NARROWING_PATTERNS.some((pattern) => pattern.test(text));
 }

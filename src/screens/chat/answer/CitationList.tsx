@@ -11,7 +11,8 @@ import { formatCitation } from './formatCitation';
 import { PassageCard } from './PassageCard';
 import { useOpenCitation } from './useOpenCitation';
 
-const COLLAPSED_CARD_COUNT = 4;
+/** More cards would push the answer off a phone screen. */
+const COLLAPSED_CARD_COUNT = 2;
 
 interface CitationListProps {
   citations: readonly Citation[];

@@ -1,8 +1,39 @@
-// SKELETON: the owner replaces this file.
 import type { CoreContext } from '../runtime/CoreContext';
+import { createHistory } from './createHistory';
+import { createLanguageSettings } from './createLanguageSettings';
+import { createTextTranslator } from './createTextTranslator';
+import { createTranslationRunner } from './createTranslationRunner';
+import { createConversation, type ConversationDependencies } from './voice/createConversation';
+import { createSpeechOutput } from './voice/createSpeechOutput';
 
-export type TranslationService = ReturnType<typeof createTranslationService>;
+export function createTranslationService(context: CoreContext, dependencies: ConversationDependencies) {
+  const { store } = context;
+  const runTranslation = createTranslationRunner(context, dependencies);
+  const history = createHistory(context);
+  const speech = createSpeechOutput(context);
+  const text = createTextTranslator(context, runTranslation);
+  const conversation = createConversation(context, dependencies, { runTranslation, speech });
 
-export function createTranslationService(_context: CoreContext, _dependencies: object) {
-  return { async start() {} };
+  return {
+    ...createLanguageSettings(context),
+    text,
+    conversation,
+    speech,
+    listHistory: history.listTranslations,
+    /** Also removes the translation from the conversation. */
+    async deleteTranslation(id: string): Promise<void> {
+      await history.deleteTranslation(id);
+      store.set(conversation.utterancesAtom, (utterances) =>
+        utterances.filter((utterance) => utterance.id !== id),
+      );
+      if (store.get(speech.speakingIdAtom) === id) await speech.stop();
+    },
+    /** Also empties the conversation and the text result. */
+    async clearHistory(): Promise<void> {
+      await history.deleteAllTranslations();
+      store.set(conversation.utterancesAtom, []);
+      text.clear();
+      await speech.stop();
+    },
+  };
 }

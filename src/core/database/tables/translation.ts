@@ -1,1 +1,5 @@
-export type TranslationTables = Record<never, never>;
+import type { Translation } from '../../translation/Translation';
+
+export interface TranslationTables {
+  translations: Translation;
+}

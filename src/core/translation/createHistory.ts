@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+
+import type { CoreContext } from '../runtime/CoreContext';
+
+const PAGE_SIZE = 30;
+
+/** Insertion order, which a change of the phone's clock cannot disturb. */
+const rowId = sql<number>`rowid`;
+
+export function createHistory({ changes, db }: CoreContext) {
+  return {
+    /** Newest first. `cursor` is the previous page's `nextCursor`. */
+    async listTranslations(cursor: number | null = null) {
+      const rows = await db
+        .selectFrom('translations')
+        .selectAll()
+        .select(rowId.as('rowId'))
+        .where(rowId, '<', cursor ?? Number.MAX_SAFE_INTEGER)
+        .orderBy(rowId, 'desc')
+        .limit(PAGE_SIZE + 1)
+        .execute();
+      const translations = rows.slice(0, PAGE_SIZE);
+      return { translations, nextCursor: rows.length > PAGE_SIZE ? translations.at(-1)!.rowId : null };
+    },
+    async deleteTranslation(id: string): Promise<void> {
+      await db.deleteFrom('translations').where('id', '=', id).execute();
+      changes.emit({ topic: 'translations' });
+    },
+    async deleteAllTranslations(): Promise<void> {
+      await db.deleteFrom('translations').execute();
+      changes.emit({ topic: 'translations' });
+    },
+  };
+}

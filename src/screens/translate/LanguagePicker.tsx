@@ -1,0 +1,90 @@
+import { useAtomValue } from 'jotai';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Clock from 'lucide-react-native/icons/clock';
+import Globe from 'lucide-react-native/icons/globe';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import {
+  getLanguage,
+  LANGUAGE_CODES,
+  type LanguageCode,
+  type LanguagePair,
+} from '../../core/translation/languages';
+import { useServices } from '../../state/services';
+import { Icon } from '../../ui/Icon';
+import { OptionSheet } from '../../ui/OptionSheet';
+import { Pressable } from '../../ui/Pressable';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { radii, spacing } from '../../ui/tokens';
+
+/** A button with one side's language. Its sheet lists recent languages first, then the others by name. */
+export function LanguagePicker({ side, disabled }: { side: keyof LanguagePair; disabled: boolean }) {
+  const { t, i18n } = useTranslation();
+  const { colors } = useTheme();
+  const { translation } = useServices();
+  const selectedCode = useAtomValue(translation.pairAtom)[side];
+  const recentCodes = useAtomValue(translation.recentLanguagesAtom);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const getName = (code: LanguageCode) => t(`translate.languages.${code}`);
+  const collator = new Intl.Collator(i18n.language);
+  const otherCodes = LANGUAGE_CODES.filter((code) => !recentCodes.includes(code)).sort((a, b) =>
+    collator.compare(getName(a), getName(b)),
+  );
+  const options = [...recentCodes, ...otherCodes].map((code) => {
+    const { nativeName } = getLanguage(code);
+    return {
+      value: code,
+      label: getName(code),
+      description: nativeName === getName(code) ? undefined : nativeName,
+      icon: recentCodes.includes(code) ? Clock : Globe,
+    };
+  });
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <>
+      <Pressable
+        aria-label={t(`translate.picker.${side}Label`, { language: getName(selectedCode) })}
+        disabled={disabled}
+        onPress={openSheet}
+        style={[styles.button, { backgroundColor: colors.surface }]}
+      >
+        <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+          {getLanguage(selectedCode).nativeName}
+        </Text>
+        <Icon icon={ChevronDown} size={16} color="secondaryText" />
+      </Pressable>
+      <OptionSheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t(`translate.picker.${side}`)}
+        options={options}
+        selectedValue={selectedCode}
+        onSelect={(code) => translation.selectLanguage(side, code)}
+        search={{ label: t('translate.picker.search'), emptyMessage: t('translate.picker.noMatch') }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 44,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.button,
+  },
+  name: { flexShrink: 1 },
+});

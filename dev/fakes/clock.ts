@@ -5,8 +5,6 @@ interface Timer {
   callback: () => void;
 }
 
-export type FakeClock = ReturnType<typeof createFakeClock>;
-
 /** A clock that moves only when told to. */
 export function createFakeClock(startTime: number) {
   let currentTime = startTime;

@@ -1,4 +1,5 @@
-import { InferenceInterruptedError, type InferenceScheduler } from '../models/InferenceScheduler';
+import type { InferenceScheduler } from '../models/InferenceScheduler';
+import { retryAfterInterruption } from '../models/retryAfterInterruption';
 import { throwIfAborted } from '../runtime/abort';
 import type { Passage } from '../search/Passage';
 import type { ActiveAnswer } from './activeAnswers';
@@ -15,16 +16,6 @@ interface CompletionOptions {
   activeAnswer: ActiveAnswer;
   signal: AbortSignal;
   parsePartial(output: string, promptPassages: readonly Passage[]): CitedText;
-}
-
-/** Runs `operation` again if the user left the app during it. The scheduler waits until the app is active. */
-export async function retryAfterInterruption<Result>(operation: () => Promise<Result>): Promise<Result> {
-  try {
-    return await operation();
-  } catch (error) {
-    if (error instanceof InferenceInterruptedError) return retryAfterInterruption(operation);
-    throw error;
-  }
 }
 
 /** Streams one completion into `activeAnswer`. The result names the passages that fitted into the prompt. */

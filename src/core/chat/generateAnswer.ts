@@ -1,10 +1,11 @@
 import type { ContentDatabase } from '../database/ContentDatabase';
 import type { InferenceScheduler } from '../models/InferenceScheduler';
+import { retryAfterInterruption } from '../models/retryAfterInterruption';
 import type { SearchService } from '../search/createSearchService';
 import type { Passage } from '../search/Passage';
 import type { ActiveAnswer } from './activeAnswers';
 import { removeMarkers } from './citationMarkers';
-import { completePrompt, retryAfterInterruption } from './completePrompt';
+import { completePrompt } from './completePrompt';
 import { loadHistory, type QuestionContext } from './history';
 import { CLOSEST_PASSAGE_COUNT, MAX_ANSWER_TOKEN_COUNT, PASSAGE_TOKEN_BUDGET } from './limits';
 import { parseOutput, parsePartialOutput } from './parseOutput';

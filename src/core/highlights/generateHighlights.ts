@@ -1,4 +1,5 @@
-import { InferenceInterruptedError, type InferenceScheduler } from '../models/InferenceScheduler';
+import type { InferenceScheduler } from '../models/InferenceScheduler';
+import { retryAfterInterruption } from '../models/retryAfterInterruption';
 import { listParagraphs } from '../recordings/paragraphStore';
 import { AbortError, throwIfAborted } from '../runtime/abort';
 import type { CoreContext } from '../runtime/CoreContext';
@@ -18,21 +19,16 @@ async function pickSentences(
   section: Section,
   signal: AbortSignal,
 ): Promise<Quote[]> {
-  try {
-    const { text, finishReason } = await inference.withLanguageModel(
-      { priority: 'interactive', signal },
-      (engine, engineSignal) => engine.complete({ ...buildHighlightRequest(section), signal: engineSignal }),
-    );
-    throwIfAborted(signal);
-    if (finishReason === 'context_full') {
-      throw new RangeError(`A section of ${section.sentences.length} sentences exceeds the model's context`);
-    }
-    return parsePickedSentences(text, section);
-  } catch (error) {
-    // The scheduler holds the new job until the app is active again.
-    if (error instanceof InferenceInterruptedError) return pickSentences(inference, section, signal);
-    throw error;
+  const { text, finishReason } = await retryAfterInterruption(() =>
+    inference.withLanguageModel({ priority: 'interactive', signal }, (engine, engineSignal) =>
+      engine.complete({ ...buildHighlightRequest(section), signal: engineSignal }),
+    ),
+  );
+  throwIfAborted(signal);
+  if (finishReason === 'context_full') {
+    throw new RangeError(`A section of ${section.sentences.length} sentences exceeds the model's context`);
   }
+  return parsePickedSentences(text, section);
 }
 
 /**

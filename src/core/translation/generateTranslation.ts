@@ -1,5 +1,5 @@
-import { retryAfterInterruption } from '../chat/completePrompt';
 import type { InferenceScheduler } from '../models/InferenceScheduler';
+import { retryAfterInterruption } from '../models/retryAfterInterruption';
 import { throwIfAborted } from '../runtime/abort';
 import { findOutputDefect, hasWords } from './findOutputDefect';
 import { getSentenceSeparator, type LanguagePair } from './languages';

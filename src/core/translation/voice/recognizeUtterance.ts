@@ -1,5 +1,5 @@
-import { retryAfterInterruption } from '../../chat/completePrompt';
 import type { InferenceScheduler, JobOptions } from '../../models/InferenceScheduler';
+import { retryAfterInterruption } from '../../models/retryAfterInterruption';
 import { sliceSamples } from '../../speech/pcm';
 import { recognizeWindow } from '../../speech/recognizeWindow';
 import { SPEECH_DETECTION_OPTIONS } from '../../speech/speechDetection';

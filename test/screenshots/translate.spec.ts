@@ -38,7 +38,7 @@ test('a conversation', async ({ app, page, capture }) => {
     adapters.speechRecognizer.enqueueText('En el mostrador de la segunda planta.', 'es');
   }, QUESTION);
   await openTranslate(page, 'Voice');
-  await capture('translate-voice-empty');
+  await capture('translate-voice-empty', { narrow: true });
   await speakUtterance(page, ENGLISH_BUTTON);
   await holdSpeakButton(page, SPANISH_BUTTON);
   await capture('translate-listening');
@@ -79,6 +79,14 @@ test('voice mode without input or a voice', async ({ app, page, capture }) => {
   await app.setControls({ lifecycle: 'active' });
   await expect(page.getByText(/^No offline voices/)).toBeVisible();
   await capture('translate-voice-missing', { narrow: true });
+});
+
+test('voice mode during a recording', async ({ app, page, capture }) => {
+  await app.open({ start: 'models' });
+  await app.evaluate(({ services }) => services.recordings.recorder.start('Seminar'));
+  await openTranslate(page, 'Voice');
+  await expect(page.getByText(/^A recording is using the microphone/)).toBeVisible();
+  await capture('translate-recording-in-progress');
 });
 
 test('without models', async ({ app, page, capture }) => {

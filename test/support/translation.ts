@@ -1,12 +1,8 @@
 import type { LanguagePair } from '../../src/core/translation/languages';
 import type { TestServices } from './createTestServices';
+import { waitUntil } from './models';
 
 export const ENGLISH_TO_SPANISH: LanguagePair = { from: 'en', to: 'es' };
-
-/** Polls between macrotasks, so that file and database operations can finish. */
-export async function waitUntil(isSatisfied: () => unknown): Promise<void> {
-  while (!isSatisfied()) await new Promise((resolve) => setTimeout(resolve, 1));
-}
 
 export function getTranslationCount({ context, services }: TestServices): number {
   return context.store.get(services.billing.usageAtom).translations;

@@ -16,16 +16,14 @@ const VOICE = { id: 'cmn-cn-x-ccc-local', language: 'zh-CN' };
 const speak = jest.mocked(Speech.speak);
 
 function installVoices(...voices: [identifier: string, quality?: Speech.VoiceQuality][]) {
-  jest
-    .mocked(Speech.getAvailableVoicesAsync)
-    .mockResolvedValue(
-      voices.map(([identifier, quality = Speech.VoiceQuality.Default]) => ({
-        identifier,
-        name: identifier,
-        quality,
-        language: 'zh-CN',
-      })),
-    );
+  jest.mocked(Speech.getAvailableVoicesAsync).mockResolvedValue(
+    voices.map(([identifier, quality = Speech.VoiceQuality.Default]) => ({
+      identifier,
+      name: identifier,
+      quality,
+      language: 'zh-CN',
+    })),
+  );
 }
 
 async function listVoiceIds() {

@@ -1,7 +1,8 @@
 import { UNTRANSLATED_MARK } from '../../../dev/fakes/responders/translateText';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { waitUntil } from '../../../test/support/models';
 import { consumeQuota } from '../../../test/support/quota';
-import { ENGLISH_TO_SPANISH, getTranslationCount, waitUntil } from '../../../test/support/translation';
+import { ENGLISH_TO_SPANISH, getTranslationCount } from '../../../test/support/translation';
 import { MAX_INPUT_LENGTH } from './limits';
 
 const QUESTION = 'What time is it?';
@@ -23,7 +24,7 @@ async function startHeldTranslation() {
   const fixture = await setUp();
   const release = fixture.languageModel.holdCompletions(1);
   const result = fixture.translate(QUESTION);
-  await waitUntil(() => fixture.getAttempt()?.output);
+  await waitUntil(() => Boolean(fixture.getAttempt()?.output));
   return { ...fixture, release, result };
 }
 

@@ -1,3 +1,4 @@
+import { TRANSLATION_PHRASES } from '../../../dev/fakes/responders/translationPhrases';
 import { findOutputDefect } from './findOutputDefect';
 
 const THREE_SENTENCES =
@@ -66,3 +67,15 @@ test.each([
 ] as const)('accepts %s', (_, from, to, source, output) => {
   expect(findOutputDefect(source, output, { from, to })).toBeNull();
 });
+
+test.each(['es', 'fr', 'de', 'ja', 'ko', 'zh-Hans'] as const)(
+  'accepts correct sentences between English and %s',
+  (code) => {
+    const defects = TRANSLATION_PHRASES.flatMap((phrase) => [
+      findOutputDefect(phrase.en!, phrase[code]!, { from: 'en', to: code }),
+      findOutputDefect(phrase[code]!, phrase.en!, { from: code, to: 'en' }),
+    ]);
+
+    expect(new Set(defects)).toEqual(new Set([null]));
+  },
+);

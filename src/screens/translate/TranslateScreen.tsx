@@ -27,6 +27,7 @@ const MODES: readonly TranslationMode[] = ['text', 'voice'];
 
 /** In a shorter window, at the default text size, the mode and language controls scroll with the content. */
 const MIN_PINNED_WINDOW_HEIGHT = 780;
+const MAX_FOLLOWED_LENGTH = 100;
 
 export function TranslateScreen() {
   const { t } = useTranslation();
@@ -40,6 +41,9 @@ export function TranslateScreen() {
   const isVoice = mode === 'voice';
   const textMode = useTextMode();
   const voiceMode = useVoiceMode({ isVisible: isVoice && isFocused });
+  const isShortScreen = height / fontScale < MIN_PINNED_WINDOW_HEIGHT;
+  // A long result is read from its start, so the view does not follow it.
+  const followsOutput = isVoice || (textMode.attempt !== null && textMode.text.length <= MAX_FOLLOWED_LENGTH);
 
   // Leaving the tab or the mode releases the microphone and stops speech.
   useEffect(() => (isFocused ? translation.conversation.leave : undefined), [isFocused, mode, translation]);
@@ -69,9 +73,9 @@ export function TranslateScreen() {
     >
       <ScrollView
         ref={scrollRef}
-        stickyHeaderIndices={height / fontScale >= MIN_PINNED_WINDOW_HEIGHT ? [0] : []}
+        stickyHeaderIndices={isShortScreen ? [] : [0]}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={() => isVoice && scrollRef.current?.scrollToEnd()}
+        onContentSizeChange={() => followsOutput && scrollRef.current?.scrollToEnd()}
         contentContainerStyle={styles.content}
       >
         <View style={[styles.controls, { backgroundColor: colors.background }]}>
@@ -86,7 +90,11 @@ export function TranslateScreen() {
           />
         </View>
         <View style={styles.panel}>
-          {isVoice ? <ConversationPanel voiceMode={voiceMode} /> : <TextPanel textMode={textMode} />}
+          {isVoice ? (
+            <ConversationPanel voiceMode={voiceMode} isShortScreen={isShortScreen} />
+          ) : (
+            <TextPanel textMode={textMode} />
+          )}
         </View>
       </ScrollView>
     </Screen>

@@ -1,11 +1,11 @@
 import { createTestServices } from '../../../../test/support/createTestServices';
+import { waitUntil } from '../../../../test/support/models';
 import { consumeQuota } from '../../../../test/support/quota';
 import {
   ENGLISH_TO_SPANISH,
   getTranslationCount,
   speakUtterance,
   startListening,
-  waitUntil,
 } from '../../../../test/support/translation';
 import { getScriptPrompt } from '../../speech/speechLanguages';
 import { MAX_UTTERANCE_MS } from '../limits';

@@ -29,11 +29,19 @@ function Bubble({ isSecondSpeaker, children }: { isSecondSpeaker: boolean; child
   );
 }
 
-export function ConversationPanel({ voiceMode }: { voiceMode: VoiceMode }) {
+interface ConversationPanelProps {
+  voiceMode: VoiceMode;
+  isShortScreen: boolean;
+}
+
+export function ConversationPanel({ voiceMode, isShortScreen }: ConversationPanelProps) {
   const { t } = useTranslation();
   const utterances = useAtomValue(useServices().translation.conversation.utterancesAtom);
   const { pair, turn, failureCode } = voiceMode;
   const isCapturing = turn?.phase === 'listening' || turn?.phase === 'recognizing';
+  // On a short screen, the reason that the microphone is disabled needs the room.
+  const showsIntroduction =
+    utterances.length === 0 && !isCapturing && (!isShortScreen || voiceMode.canListen(pair));
 
   return (
     <>
@@ -65,9 +73,9 @@ export function ConversationPanel({ voiceMode }: { voiceMode: VoiceMode }) {
           )}
         </Bubble>
       )}
-      {utterances.length === 0 && !isCapturing ? (
+      {showsIntroduction ? (
         <EmptyState
-          icon={MessagesSquare}
+          icon={isShortScreen ? undefined : MessagesSquare}
           title={t('translate.voice.emptyTitle')}
           message={t('translate.voice.emptyMessage')}
         />

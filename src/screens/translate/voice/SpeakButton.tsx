@@ -35,7 +35,8 @@ export function SpeakButton({ direction, tone, voiceMode }: SpeakButtonProps) {
   const isHeld = isListening || phase === 'preparing';
   const isAvailable = voiceMode.canListen(direction);
   const isEnabled = isHeld || (isAvailable && !turn);
-  const { foreground, background } = tones[isAvailable ? tone : 'neutral'];
+  const idleTone = isEnabled ? tone : 'neutral';
+  const { foreground, background } = tones[isHeld ? 'solid' : idleTone];
 
   // The first effect says that the microphone is open, and the second that it has closed.
   useEffect(() => {
@@ -75,12 +76,7 @@ export function SpeakButton({ direction, tone, voiceMode }: SpeakButtonProps) {
         accessibilityActions={[{ name: 'activate', label: t('translate.voice.toggle') }]}
         onAccessibilityAction={toggleListening}
         onAccessibilityTap={toggleListening}
-        style={[
-          styles.button,
-          { backgroundColor: colors[background] },
-          isHeld && styles.held,
-          turn && !isHeld && styles.waiting,
-        ]}
+        style={[styles.button, { backgroundColor: colors[background] }, isHeld && styles.held]}
       >
         <Icon icon={isListening ? AudioLines : isAvailable ? Mic : MicOff} size={26} color={foreground} />
         <Text
@@ -108,5 +104,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card + spacing.xs,
   },
   held: { transform: [{ scale: 0.96 }] },
-  waiting: { opacity: 0.4 },
 });

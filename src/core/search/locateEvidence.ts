@@ -4,7 +4,7 @@ import { listQueryTerms, matchTerm } from './keywords/queryTerms';
 import type { Passage } from './Passage';
 import { CHUNKING } from './retrievalParameters';
 
-export interface Evidence {
+interface Evidence {
   excerpt: string;
   /** Offsets in the source's body. */
   startOffset: number;

@@ -6,7 +6,7 @@ const LEADING_CONTEXT_LENGTH = 32;
 const SNIPPET_LENGTH = 160;
 const ELLIPSIS = '…';
 
-export interface Snippet {
+interface Snippet {
   /** One line, with an ellipsis where text is left out. */
   snippet: string;
   /** Ranges in `snippet`. */

@@ -16,6 +16,9 @@ export interface QueryTerm {
 
 type Term = Omit<QueryTerm, 'isFromPreviousQuestion'>;
 
+// These earn partial credit for their n-gram: any Han character, and a Hangul syllable that a particle may follow.
+const MEANINGFUL_CHARACTERS = /[\u3400-\u9fff]|^[\uac00-\ud7a3]/g;
+
 function toWordTerm(word: string): Term {
   const characters = [...word];
   const isPrefix = characters.length >= KEYWORDS.minStemLength && !/\d/.test(word);
@@ -35,12 +38,11 @@ function toTerms({ text, gramLength }: Word): Term[] {
   const grams = listGrams(text, gramLength);
   const shared = { isGram: true, lengthFactor: 1 };
   if (grams.length === 0) return [{ ...shared, text, isPrefix: true, substrings: [` ${text}`] }];
-  // One character of a bigram has a meaning of its own, so it earns partial credit.
   return grams.map((gram) => ({
     ...shared,
     text: gram,
     isPrefix: false,
-    substrings: gramLength === 2 ? [gram, ...gram] : [gram],
+    substrings: [gram, ...(gram.match(MEANINGFUL_CHARACTERS) ?? [])],
   }));
 }
 

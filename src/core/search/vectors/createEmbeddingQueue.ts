@@ -19,7 +19,7 @@ import { isEngineUnavailable } from './isEngineUnavailable';
 const CHUNKS_PER_TRANSACTION = 8;
 
 /** Counts chunks since the queue was last empty. */
-export interface EmbeddingProgress {
+interface EmbeddingProgress {
   embeddedCount: number;
   totalCount: number;
   /** The battery is low. */

@@ -1,48 +1,45 @@
-import {
-  EncodedAudioPacketSource,
-  EncodedPacketSink,
-  Mp4OutputFormat,
-  Output,
-  StreamTarget,
-  type InputAudioTrack,
-  type StreamTargetChunk,
-} from 'mediabunny';
+import { EncodedPacketSink, type InputAudioTrack } from 'mediabunny';
 
 import type { FileStore } from '../../../ports/FileStore';
 import { throwIfAborted } from '../../runtime/abort';
 import { createYielder } from '../../runtime/yielder';
+import { readAudioConfig, removeAdtsHeader } from './adtsFrame';
+import { createM4aWriter } from './m4aWriter';
 import { withMediaInput } from './mediaInput';
 
-const WRITE_SIZE_BYTES = 2 ** 18;
-
-function createM4aOutput(fileStore: FileStore, path: string): Output {
-  const stream = new WritableStream<StreamTargetChunk>({
-    write: ({ position, data }) => fileStore.writeBytes(path, position, data),
-  });
-  return new Output({
-    // With the sample table at the end of the file, packets are written as they arrive.
-    format: new Mp4OutputFormat({ fastStart: false }),
-    target: new StreamTarget(stream, { chunked: true, chunkSize: WRITE_SIZE_BYTES }),
-  });
-}
-
-async function copyPackets(track: InputAudioTrack, output: Output, signal: AbortSignal): Promise<void> {
-  const decoderConfig = (await track.getDecoderConfig()) ?? undefined;
-  const packetSource = new EncodedAudioPacketSource('aac');
-  output.addAudioTrack(packetSource);
-  await output.start();
-
-  const yieldToEventLoop = createYielder();
+async function copyPackets(
+  track: InputAudioTrack,
+  fileStore: FileStore,
+  destinationPath: string,
+  signal: AbortSignal,
+): Promise<void> {
   const sink = new EncodedPacketSink(track);
   // Packets before time zero are an encoder's priming, or the part of a video that was trimmed away.
   let packet = (await sink.getPacket(0)) ?? (await sink.getFirstPacket());
-  const firstTimestamp = packet?.timestamp ?? 0;
-  for (; packet; packet = await sink.getNextPacket(packet)) {
+  if (!packet) throw new Error(`track (${track.id}) has no packets`);
+  // mediabunny gives a Uint8Array, or no description if each packet has an ADTS header.
+  const description = (await track.getDecoderConfig())?.description as Uint8Array | undefined;
+  const sampleRateHz = await track.getSampleRate();
+  const writer = await createM4aWriter(fileStore, destinationPath, {
+    sampleRateHz,
+    channelCount: await track.getNumberOfChannels(),
+    audioConfig: description ?? readAudioConfig(packet.data),
+  });
+
+  const yieldToEventLoop = createYielder();
+  while (packet) {
     throwIfAborted(signal);
-    await packetSource.add(packet.clone({ timestamp: packet.timestamp - firstTimestamp }), { decoderConfig });
+    const nextPacket = await sink.getNextPacket(packet);
+    const endSeconds = nextPacket?.timestamp ?? packet.timestamp + packet.duration;
+    await writer.addPacket({
+      bytes: description ? packet.data : removeAdtsHeader(packet.data),
+      // Rounding each end, and not the difference, keeps the error from accumulating.
+      duration: Math.round(endSeconds * sampleRateHz) - Math.round(packet.timestamp * sampleRateHz),
+    });
+    packet = nextPacket;
     await yieldToEventLoop();
   }
-  await output.finalize();
+  await writer.finish();
 }
 
 /** Copies the AAC packets of the first audio track into a seekable m4a file, without encoding them again. */
@@ -55,6 +52,6 @@ export function remuxToM4a(
   return withMediaInput(fileStore, sourcePath, signal, async (input) => {
     const [track] = await input.getAudioTracks();
     if (!track) throw new Error(`sourcePath (${sourcePath}) has no audio track`);
-    await copyPackets(track, createM4aOutput(fileStore, destinationPath), signal);
+    await copyPackets(track, fileStore, destinationPath, signal);
   });
 }

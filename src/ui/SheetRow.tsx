@@ -28,7 +28,7 @@ export function SheetRow({ label, description, color, leading, trailing, ...prop
           {label}
         </Text>
         {description ? (
-          <Text variant="secondary" color="secondaryText">
+          <Text variant="secondary" color="secondaryText" align="left">
             {description}
           </Text>
         ) : null}

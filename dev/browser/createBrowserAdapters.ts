@@ -13,6 +13,7 @@ import {
   createFakeClipboard,
   createFakeHaptics,
   createFakeKeepAwake,
+  createFakeSystemAppearance,
   createFakeUrlOpener,
 } from '../fakes/systemServices';
 import { createFakeVoiceActivityDetector } from '../fakes/voiceActivityDetector';
@@ -74,6 +75,7 @@ export function createBrowserAdapters({ getValues }: Controls) {
     shareSheet: createDownloadShareSheet(fileStore),
     speechRecognizer: createFakeSpeechRecognizer({ windowDelayMs }),
     speechSynthesizer: createSelectableVoices(() => getValues().voices),
+    systemAppearance: createFakeSystemAppearance(),
     urlOpener: createFakeUrlOpener(),
     voiceActivityDetector: createFakeVoiceActivityDetector(),
     zipArchiver: createFakeZipArchiver(fileStore),

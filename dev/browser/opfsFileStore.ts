@@ -45,6 +45,7 @@ export function createOpfsFileStore(getFreeBytes: () => number) {
       await runWrite(() => writeFile(destination, blob));
     },
     releaseExternalFile: async (file) => URL.revokeObjectURL(file.uri),
+    deleteCachedCopies: async () => {},
     getUri: async (path) => URL.createObjectURL(new Blob([await readFile(path)])),
     getStorageInfo: async () => ({ freeBytes: getFreeBytes(), totalBytes: TOTAL_BYTES }),
   };

@@ -4,6 +4,7 @@ import type { ErrorReporter } from '../../src/ports/ErrorReporter';
 import type { HapticEffect, Haptics } from '../../src/ports/Haptics';
 import type { KeepAwake } from '../../src/ports/KeepAwake';
 import type { KeyValueStore } from '../../src/ports/KeyValueStore';
+import type { SystemAppearance } from '../../src/ports/SystemAppearance';
 import type { UrlOpener } from '../../src/ports/UrlOpener';
 
 export function createFakeKeyValueStore(): KeyValueStore {
@@ -32,6 +33,11 @@ export function createFakeKeepAwake(): KeepAwake & { activeTags: Set<string> } {
     activate: async (tag) => void activeTags.add(tag),
     deactivate: async (tag) => void activeTags.delete(tag),
   };
+}
+
+export function createFakeSystemAppearance(): SystemAppearance & { getColorScheme(): string } {
+  let colorScheme = 'system';
+  return { setColorScheme: (scheme) => void (colorScheme = scheme), getColorScheme: () => colorScheme };
 }
 
 export function createFakeUrlOpener(): UrlOpener & { openedUrls: string[] } {

@@ -21,6 +21,7 @@ import {
   createFakeHaptics,
   createFakeKeepAwake,
   createFakeKeyValueStore,
+  createFakeSystemAppearance,
   createFakeUrlOpener,
 } from '../fakes/systemServices';
 import { createFakeVoiceActivityDetector } from '../fakes/voiceActivityDetector';
@@ -67,6 +68,7 @@ export function createNodeAdapters(rootDirectory: string) {
     shareSheet: createFakeShareSheet(fileStore),
     speechRecognizer: createFakeSpeechRecognizer(),
     speechSynthesizer: createFakeSpeechSynthesizer(),
+    systemAppearance: createFakeSystemAppearance(),
     urlOpener: createFakeUrlOpener(),
     voiceActivityDetector: createFakeVoiceActivityDetector(),
     zipArchiver: createFakeZipArchiver(fileStore),

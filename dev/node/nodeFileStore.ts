@@ -77,6 +77,7 @@ export function createNodeFileStore(rootDirectory: string) {
       await fs.copyFile(fileURLToPath(file.uri), await prepareDestination(destination));
     },
     releaseExternalFile: async (file) => void releasedUris.push(file.uri),
+    deleteCachedCopies: async () => {},
     getUri: async (relativePath) => pathToFileURL(resolvePath(relativePath)).href,
     getStorageInfo: async () => ({ freeBytes, totalBytes: TOTAL_BYTES }),
   };

@@ -39,6 +39,7 @@ import {
   haptics,
   idGenerator,
   keepAwake,
+  systemAppearance,
   urlOpener,
 } from './system/systemServices';
 
@@ -94,6 +95,7 @@ export function createPhoneAdapters(): Adapters {
     shareSheet: createExpoShareSheet(),
     speechRecognizer: createWhisperRecognizer(initWhisper, resolvePath),
     speechSynthesizer: createExpoSpeechSynthesizer(),
+    systemAppearance,
     urlOpener,
     voiceActivityDetector: createWhisperVoiceActivityDetector(initWhisperVad, resolvePath),
     zipArchiver: createNativeZipArchiver(resolvePath),

@@ -1,8 +1,9 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useStore } from 'jotai';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { openSession, type Session } from '../core/openSession';
+import type { Adapters } from '../ports/Adapters';
 import { createQueryClient } from '../state/createQueryClient';
 import { ReopenSessionContext, ServicesContext, useAdapters } from '../state/services';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -19,12 +20,14 @@ interface SessionProviderProps {
   children: ReactNode;
 }
 
+// Android remounts the whole app when it recreates the activity, so this must outlive the component.
+const sessionClosings = new WeakMap<Adapters, Promise<unknown>>();
+
 export function SessionProvider({ onSessionOpen, onReady, children }: SessionProviderProps) {
   const adapters = useAdapters();
   const store = useStore();
   const [state, setState] = useState<SessionState>({ status: 'opening' });
   const [attemptIndex, setAttemptIndex] = useState(0);
-  const previousSessionClosed = useRef<Promise<unknown>>(Promise.resolve());
 
   const handleOpen = useEffectEvent((session: Session) => {
     setState({ status: 'open', session, queryClient: createQueryClient(session.context) });
@@ -38,11 +41,11 @@ export function SessionProvider({ onSessionOpen, onReady, children }: SessionPro
   });
 
   useEffect(() => {
-    const opening = previousSessionClosed.current.then(() => openSession(adapters, store));
+    const opening = Promise.resolve(sessionClosings.get(adapters)).then(() => openSession(adapters, store));
     opening.then(handleOpen, handleError);
     return () => {
       const closing = opening.then((session) => session.close());
-      previousSessionClosed.current = Promise.allSettled([closing]);
+      sessionClosings.set(adapters, Promise.allSettled([closing]));
     };
   }, [adapters, store, attemptIndex]);
 

@@ -51,6 +51,7 @@ async function closeContext({ tasks, db, deviceDb }: CoreContext): Promise<void>
 export async function openSession(adapters: Adapters, store = createStore()): Promise<Session> {
   await applyStagedLibrary(adapters.fileStore);
   await adapters.fileStore.delete(TEMPORARY_DIRECTORY);
+  await adapters.fileStore.deleteCachedCopies();
   const context = await openContext(adapters, store);
   try {
     const services = await createServices(context);

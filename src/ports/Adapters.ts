@@ -25,6 +25,7 @@ import type { ShareReceiver } from './ShareReceiver';
 import type { ShareSheet } from './ShareSheet';
 import type { SpeechRecognizer } from './SpeechRecognizer';
 import type { SpeechSynthesizer } from './SpeechSynthesizer';
+import type { SystemAppearance } from './SystemAppearance';
 import type { UrlOpener } from './UrlOpener';
 import type { VoiceActivityDetector } from './VoiceActivityDetector';
 import type { ZipArchiver } from './ZipArchiver';
@@ -59,6 +60,7 @@ export interface Adapters {
   shareSheet: ShareSheet;
   speechRecognizer: SpeechRecognizer;
   speechSynthesizer: SpeechSynthesizer;
+  systemAppearance: SystemAppearance;
   urlOpener: UrlOpener;
   voiceActivityDetector: VoiceActivityDetector;
   zipArchiver: ZipArchiver;

@@ -32,6 +32,8 @@ export interface FileStore {
   copyExternalFile(file: ExternalFile, destinationPath: string): Promise<void>;
   /** Deletes `file` if it is a temporary copy made for this app. The user's own file is never touched. */
   releaseExternalFile(file: ExternalFile): Promise<void>;
+  /** Deletes every such copy, and the copies that were shared with other apps. No import may be running. */
+  deleteCachedCopies(): Promise<void>;
   /** Returns a URI that an image view can load. It is valid until the app exits, so never store it. */
   getUri(path: string): Promise<string>;
   getStorageInfo(): Promise<StorageInfo>;

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsCoveredContext } from './coveredContext';
 import { useUiLabels } from './labels';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
@@ -27,8 +28,18 @@ export type SheetProps = {
   children?: ReactNode;
 };
 
+/** The system draws the newest modal on top, so a sheet does not open while the screens are covered. */
+function useIsPresented(isRequested: boolean): boolean {
+  const isCovered = use(IsCoveredContext);
+  const [wasPresented, setWasPresented] = useState(false);
+  const isPresented = isRequested && (wasPresented || !isCovered);
+  if (isPresented !== wasPresented) setWasPresented(isPresented);
+  return isPresented;
+}
+
 export function Sheet(props: SheetProps) {
-  const { visible, onClose, onClosed, dismissible = true, scroll = true } = props;
+  const { onClose, onClosed, dismissible = true, scroll = true } = props;
+  const visible = useIsPresented(props.visible);
   const { colors } = useTheme();
   const labels = useUiLabels();
   const insets = useSafeAreaInsets();

@@ -50,3 +50,12 @@ test('shows the empty library after "Erase everything"', async () => {
 
   expect(await screen.findByText('Add your first source.')).toBeOnTheScreen();
 });
+
+test('passes the appearance setting to the system views', async () => {
+  const adapters = createTestAdapters();
+  adapters.keyValueStore.set('appearance', '"dark"');
+
+  await renderApp({ adapters, hasModels: false });
+
+  expect(adapters.systemAppearance.getColorScheme()).toBe('dark');
+});

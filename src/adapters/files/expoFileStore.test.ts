@@ -84,3 +84,18 @@ test.each([
 
   expect(file.exists).toBe(exists);
 });
+
+test.each([
+  ['DocumentPicker/a.pdf', false],
+  ['ImagePicker/a.jpg', false],
+  ['ImageManipulator/a.jpg', false],
+  ['expo-sharing/1/a.mp3', false],
+  ['outgoing/a.txt', false],
+  ['ExponentAsset-1.ttf', true],
+])('after the deletion of cached copies, the cache file %s has exists = %s', async (path, exists) => {
+  const file = createFile(Paths.cache, path);
+
+  await fileStore.deleteCachedCopies();
+
+  expect(file.exists).toBe(exists);
+});

@@ -6,6 +6,18 @@ import { resolvePath, resolveUri } from './appPaths';
 /** iOS puts a copy of each document that another app opens with this one here. */
 export const OPENED_FILES_DIRECTORY = 'Inbox';
 
+/** The cache directory for named copies of files that are shared with other apps. */
+export const OUTGOING_FILES_DIRECTORY = 'outgoing';
+
+/** The cache directories in which the pickers, the image converter and sharing leave the user's content. */
+const CACHED_COPY_DIRECTORIES = [
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'expo-sharing',
+  OUTGOING_FILES_DIRECTORY,
+];
+
 const getFile = (path: string) => new File(Paths.document, path);
 const getDirectory = (path: string) => new Directory(Paths.document, path);
 
@@ -93,6 +105,12 @@ export function createExpoFileStore(
       if (!isTemporaryCopy(uri)) return;
       const file = new File(uri);
       if (file.exists) file.delete();
+    },
+    async deleteCachedCopies() {
+      for (const name of CACHED_COPY_DIRECTORIES) {
+        const directory = new Directory(Paths.cache, name);
+        if (directory.exists) directory.delete();
+      }
     },
     getUri: async (path) => resolveUri(path),
     getStorageInfo: async () => ({ freeBytes: Paths.availableDiskSpace, totalBytes: Paths.totalDiskSpace }),

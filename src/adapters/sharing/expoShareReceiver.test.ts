@@ -73,3 +73,32 @@ test('deletes a copy that iOS opened once it is acknowledged', async () => {
 
   expect(copy.exists).toBe(false);
 });
+
+test('delivers an Android file whose name cannot be resolved', async () => {
+  getResolvedSharedPayloadsAsync.mockRejectedValue(new Error('java.lang.SecurityException'));
+
+  const { items } = await getBatch({ payloads: [{ shareType: 'audio', value: 'content://media/7' }] });
+
+  expect(items).toMatchObject([{ kind: 'file', file: { uri: 'content://media/7', sizeBytes: 0 } }]);
+});
+
+test('receives a file that opened a new Android activity in the running process', async () => {
+  getSharedPayloads.mockReturnValue([]);
+  Linking.getInitialURL.mockResolvedValue(null);
+  const receiver = createExpoShareReceiver();
+  await receiver.getPendingBatch();
+
+  Linking.getInitialURL.mockResolvedValue('content://downloads/talk.mp3');
+
+  expect((await receiver.getPendingBatch()).items).toMatchObject([{ file: { name: 'talk.mp3' } }]);
+});
+
+test('delivers the initial URL once', async () => {
+  getSharedPayloads.mockReturnValue([]);
+  Linking.getInitialURL.mockResolvedValue('content://downloads/talk.mp3');
+  const receiver = createExpoShareReceiver();
+
+  await (await receiver.getPendingBatch()).acknowledge();
+
+  expect(await receiver.getPendingBatch()).toBeNull();
+});

@@ -22,7 +22,8 @@ function isFilePayload({ shareType, mimeType, value }: SharePayload): boolean {
 async function describePayloads(payloads: SharePayload[]): Promise<SharedItem[]> {
   // Only resolving gives the name of an Android file. It would fetch a shared URL, so it runs for files alone.
   const needsNames = payloads.every((payload) => isFilePayload(payload) && isContentUri(payload.value));
-  const resolvedPayloads = needsNames ? await getResolvedSharedPayloadsAsync() : [];
+  // Resolving rejects once the sender's grant has ended. The import then reports the file as unreadable.
+  const resolvedPayloads = needsNames ? await getResolvedSharedPayloadsAsync().catch(() => []) : [];
   return payloads.map((payload, index) => {
     if (!isFilePayload(payload)) return { kind: 'text', text: payload.value };
     const name = resolvedPayloads[index]?.originalName;
@@ -58,8 +59,15 @@ export function createExpoShareReceiver(): ShareReceiver {
   // "Open with" on Android arrives as a link to a content URI.
   const openedUris = new Set<string>();
   const rememberUri = (uri: string | null) => void (uri !== null && isContentUri(uri) && openedUris.add(uri));
-  const initialUriRead = Linking.getInitialURL().then(rememberUri);
   Linking.addEventListener('url', ({ url }) => rememberUri(url));
+  let lastInitialUri: string | null = null;
+
+  /** Android can create a new activity in a running process, which sends no `url` event. */
+  async function rememberInitialUri(): Promise<void> {
+    const uri = await Linking.getInitialURL();
+    if (uri !== lastInitialUri) rememberUri(uri);
+    lastInitialUri = uri;
+  }
 
   function getOpenedUriBatch(): ShareBatch | null {
     const [uri] = openedUris;
@@ -72,7 +80,7 @@ export function createExpoShareReceiver(): ShareReceiver {
 
   return {
     async getPendingBatch() {
-      await initialUriRead;
+      await rememberInitialUri();
       return (await getShareSheetBatch()) ?? getOpenedCopyBatch() ?? getOpenedUriBatch();
     },
     subscribe(listener) {

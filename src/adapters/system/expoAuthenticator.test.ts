@@ -1,4 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
+import nativeScreenCapture from 'expo-screen-capture/build/ExpoScreenCapture';
+import { Platform } from 'react-native';
 
 import { expoAuthenticator } from './expoAuthenticator';
 
@@ -7,6 +9,22 @@ jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }));
+
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  allowScreenCapture: jest.fn(),
+  preventScreenCapture: jest.fn(),
+}));
+
+afterEach(() => jest.restoreAllMocks());
+
+test('sets FLAG_SECURE on each request, so that a recreated Android activity gets it', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await expoAuthenticator.setAppSwitcherHidden(true);
+
+  await expoAuthenticator.setAppSwitcherHidden(true);
+
+  expect(nativeScreenCapture.preventScreenCapture).toHaveBeenCalledTimes(2);
+});
 
 test.each([
   [0, { success: false, error: 'not_enrolled' }, 'unavailable'],

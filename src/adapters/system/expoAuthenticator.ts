@@ -18,13 +18,15 @@ export const expoAuthenticator: Authenticator = {
     const { success } = await authenticateAsync({ promptMessage: message, cancelLabel });
     return success ? 'success' : 'cancelled';
   },
-  setAppSwitcherHidden(isHidden) {
+  async setAppSwitcherHidden(isHidden) {
     if (Platform.OS === 'ios') {
       return isHidden
         ? enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
         : disableAppSwitcherProtectionAsync();
     }
+    // The library skips a repeated request, although a recreated activity has lost the flag. This resets it.
+    await allowScreenCaptureAsync();
     // Android hides the picture only with FLAG_SECURE, which also blocks screenshots.
-    return isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    if (isHidden) await preventScreenCaptureAsync();
   },
 };

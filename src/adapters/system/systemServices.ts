@@ -2,7 +2,7 @@ import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, notificationAsync, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { Clipboard } from '../../ports/Clipboard';
 import type { Clock } from '../../ports/Clock';
@@ -10,6 +10,7 @@ import type { ErrorReporter } from '../../ports/ErrorReporter';
 import type { Haptics } from '../../ports/Haptics';
 import type { IdGenerator } from '../../ports/IdGenerator';
 import type { KeepAwake } from '../../ports/KeepAwake';
+import type { SystemAppearance } from '../../ports/SystemAppearance';
 import type { UrlOpener } from '../../ports/UrlOpener';
 
 const HAPTIC_EFFECTS = { impact: impactAsync, selection: selectionAsync, success: notificationAsync };
@@ -38,6 +39,10 @@ export const haptics: Haptics = {
 };
 
 export const keepAwake: KeepAwake = { activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake };
+
+export const systemAppearance: SystemAppearance = {
+  setColorScheme: (scheme) => Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+};
 
 export const urlOpener: UrlOpener = {
   openUrl: async (url) => void (await Linking.openURL(url)),

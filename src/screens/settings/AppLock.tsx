@@ -5,6 +5,7 @@ import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { Button } from '../../ui/Button';
+import { IsCoveredContext } from '../../ui/coveredContext';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { useAppLock } from './useAppLock';
@@ -38,7 +39,7 @@ export function AppLock({ children }: { children: ReactNode }) {
   return (
     <>
       <View aria-hidden={isLocked} style={[styles.content, isLocked && styles.hidden]}>
-        {children}
+        <IsCoveredContext value={isLocked}>{children}</IsCoveredContext>
       </View>
       {isLocked && (
         <TopLayer label={t('settings.lock.lockedTitle')}>

@@ -90,7 +90,7 @@ export function createFakePurchaseGateway({
         .splice(0)
         .forEach((duration) => transactionListeners.notify(addTransaction(duration)));
     },
-    // The app learns of the following changes at its next launch or restore.
+    // The app learns of the following changes when it next becomes active or restores.
     grantPermanent: ({ isFamilyShared = false } = {}) => void addTransaction('permanent', { isFamilyShared }),
     grantExpiredPass: () => void addTransaction('month', { purchasedAt: clock.now() - EXPIRED_PASS_AGE_MS }),
     refundPurchases: () =>

@@ -67,6 +67,19 @@ test('rejects when the purchase fails with a network error', async () => {
 });
 
 describe('App Store', () => {
+  test('lists the passes when the app transaction is unavailable', async () => {
+    const { gateway } = createGateway(
+      'apple',
+      {
+        getAllTransactionsIOS: async () => [createPurchase()],
+        getAppTransactionIOS: rejectWithCode('network-error'),
+      },
+      { ...PRODUCTS, lastPaidBuildNumber: '40' },
+    );
+
+    expect((await gateway.listTransactions()).transactions).toMatchObject([{ id: 'order-1' }]);
+  });
+
   test('lists earlier passes that only the history holds', async () => {
     const latest = createPurchase({ id: 'order-2' });
     const { gateway } = createGateway('apple', {

@@ -50,7 +50,9 @@ export function createExpoIapGateway(
       ...new Map(purchases.map((purchase) => [purchase.id, purchase])).values(),
     ]);
     if (products.lastPaidBuildNumber === undefined) return transactions;
-    const paidApp = toPaidAppTransaction(products.lastPaidBuildNumber, await iap.getAppTransactionIOS());
+    // This request needs the network and a signed-in account. The ledger keeps a grant that it gave before.
+    const app = await iap.getAppTransactionIOS().catch(() => null);
+    const paidApp = toPaidAppTransaction(products.lastPaidBuildNumber, app);
     return paidApp ? [...transactions, paidApp] : transactions;
   }
 

@@ -137,6 +137,17 @@ describe('purchases', () => {
     expect(await getTierAfterRelaunch(testBilling)).toBe('pro_timed');
   });
 
+  test('finishes a purchase that completed in the background when the app becomes active', async () => {
+    const { adapters, gateway, waitUntilIdle } = await createBilling();
+    adapters.appLifecycle.setState('background');
+    gateway.grantPermanent();
+
+    adapters.appLifecycle.setState('active');
+    await waitUntilIdle();
+
+    expect(gateway.finishedIds.size).toBe(1);
+  });
+
   test('drops a pass that the store marks as refunded', async () => {
     const testBilling = await createBilling();
     await testBilling.billing.purchasePass('month');

@@ -59,7 +59,10 @@ export function createBillingService(context: CoreContext) {
     // Timers do not run in the background, where the user can also change the clock.
     tasks.onShutdown(
       appLifecycle.subscribe((state) => {
-        if (state === 'active') tasks.run('refresh billing', refreshState);
+        if (state !== 'active') return;
+        tasks.run('refresh billing', refreshState);
+        // Google Play refunds a payment that completed in the background unless it is acknowledged in 3 days.
+        tasks.run('synchronize purchases', purchases.synchronizeLedger);
       }),
     );
     tasks.run('synchronize purchases', purchases.synchronizeLedger);

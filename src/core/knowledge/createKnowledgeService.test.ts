@@ -136,6 +136,31 @@ describe('topics', () => {
       { id },
     ]);
   });
+
+  test("lists a renamed source first among its topic's sources", async () => {
+    const session = await startServices();
+    const olderId = await seedNote(session, { title: 'Budget', body: 'The budget.' });
+    const newerId = await seedNote(session, { title: 'Budget', body: 'A budget.' });
+    session.adapters.clock.advance(1_000);
+
+    await session.knowledge.renameSource(olderId, 'Budget 2027');
+
+    const { sources } = await session.knowledge.listSources({ kind: 'topic', topic: 'budget' });
+    expect(sources.map(({ id }) => id)).toEqual([olderId, newerId]);
+  });
+
+  test("pages through a topic's sources with no gap or duplicate", async () => {
+    const session = await startServices();
+    const filter = { kind: 'topic', topic: 'budget' };
+    const sourceIds = await Promise.all(
+      Array.from({ length: 45 }, () => seedNote(session, { title: 'Budget', body: 'The budget.' })),
+    );
+
+    const firstPage = await session.knowledge.listSources(filter);
+    const lastPage = await session.knowledge.listSources(filter, firstPage.nextCursor);
+
+    expect([...firstPage.sources, ...lastPage.sources].map(({ id }) => id).sort()).toEqual(sourceIds.sort());
+  });
 });
 
 test('pages through sources of equal age with no gap or duplicate', async () => {

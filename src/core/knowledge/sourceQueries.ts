@@ -53,23 +53,21 @@ export async function listSources(
   filter: SourceFilter,
   cursor: SourceCursor | null,
 ): Promise<{ sources: SourceSummary[]; nextCursor: SourceCursor | null }> {
-  let query = selectSummaries(db).select(sql<number>`sources.rowid`.as('rowId'));
+  // The sort key comes from the table whose index also applies the filter.
+  const sortedTable = filter.kind === 'topic' ? 'sourceTopics' : 'sources';
+  const updatedAt = sql.ref(`${sortedTable}.updatedAt`);
+  const rowId = sql.ref<number>(`${sortedTable}.rowid`);
+  let query = selectSummaries(db).select(rowId.as('rowId'));
   if (filter.kind === 'category') query = query.where('sources.categoryId', '=', filter.categoryId);
   if (filter.kind === 'topic') {
-    const topicKey = getNameKey(filter.topic);
-    const sourceIds = db.selectFrom('sourceTopics').select('sourceId').where('topicKey', '=', topicKey);
-    query = query.where('sources.id', 'in', sourceIds);
-  }
-  if (cursor) {
-    query = query.where(
-      sql<boolean>`(sources.updatedAt, sources.rowid) < (${cursor.updatedAt}, ${cursor.rowId})`,
+    query = query.innerJoin('sourceTopics', (join) =>
+      join.onRef('sourceTopics.sourceId', '=', 'sources.id').on('topicKey', '=', getNameKey(filter.topic)),
     );
   }
-  const sources = await query
-    .orderBy('sources.updatedAt', 'desc')
-    .orderBy(sql`sources.rowid`, 'desc')
-    .limit(PAGE_SIZE)
-    .execute();
+  if (cursor) {
+    query = query.where(sql<boolean>`(${updatedAt}, ${rowId}) < (${cursor.updatedAt}, ${cursor.rowId})`);
+  }
+  const sources = await query.orderBy(updatedAt, 'desc').orderBy(rowId, 'desc').limit(PAGE_SIZE).execute();
   const last = sources[PAGE_SIZE - 1];
   return { sources, nextCursor: last ? { updatedAt: last.updatedAt, rowId: last.rowId } : null };
 }

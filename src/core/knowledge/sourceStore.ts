@@ -17,11 +17,13 @@ export interface SourceContent extends SourceText {
 export async function replaceTopics(transaction: ContentDatabase, sourceId: string, labels: string[]) {
   await transaction.deleteFrom('sourceTopics').where('sourceId', '=', sourceId).execute();
   if (labels.length === 0) return;
+  const updatedAt = transaction.selectFrom('sources').select('updatedAt').where('id', '=', sourceId);
   const rows = labels.map((label, sortOrder) => ({
     sourceId,
     topicKey: getNameKey(label),
     label,
     sortOrder,
+    updatedAt,
   }));
   await transaction
     .insertInto('sourceTopics')

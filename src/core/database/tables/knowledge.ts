@@ -86,7 +86,14 @@ export interface KnowledgeTables {
   };
   /** Unsaved editor text. `draftKey` is the source's id, or the kind of a source that does not exist yet. */
   sourceDrafts: { draftKey: string; sourceId: string | null; title: string; body: string };
-  sourceTopics: { sourceId: string; topicKey: string; label: string; sortOrder: number };
+  sourceTopics: {
+    sourceId: string;
+    topicKey: string;
+    label: string;
+    sortOrder: number;
+    /** A copy of `sources.updatedAt`, so that an index orders a topic's sources. A trigger keeps it current. */
+    updatedAt: number;
+  };
   /** Maintained by triggers on `sourceTopics`. */
   topics: { topicKey: string; label: string; sourceCount: number };
   sourceImports: {

@@ -69,9 +69,13 @@ const topicSchema = [
     topicKey TEXT NOT NULL,
     label TEXT NOT NULL,
     sortOrder INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
     PRIMARY KEY (sourceId, topicKey)
   )`,
-  `CREATE INDEX sourceTopicsByTopic ON sourceTopics (topicKey)`,
+  `CREATE INDEX sourceTopicsByTopic ON sourceTopics (topicKey, updatedAt)`,
+  `CREATE TRIGGER copySourceUpdateTime AFTER UPDATE OF updatedAt ON sources BEGIN
+    UPDATE sourceTopics SET updatedAt = new.updatedAt WHERE sourceId = new.id;
+  END`,
   `CREATE TRIGGER countInsertedTopic AFTER INSERT ON sourceTopics BEGIN
     INSERT INTO topics (topicKey, label, sourceCount) VALUES (new.topicKey, new.label, 1)
       ON CONFLICT (topicKey) DO UPDATE SET sourceCount = sourceCount + 1;

@@ -1,3 +1,4 @@
+import { AudioDecodeError } from '../../../ports/AudioDecoder';
 import type { CoreContext } from '../../runtime/CoreContext';
 import { isAbortError } from '../../runtime/abort';
 import { isStorageFullError } from '../../runtime/storageReserve';
@@ -11,6 +12,9 @@ import type { Recording } from '../recordingStore';
 const DURATION_TOLERANCE_MS = 500;
 
 type SeekableFormat = 'm4a' | 'wav';
+
+/** The file's content prevents the conversion, so another attempt would fail too. */
+class ConversionError extends Error {}
 
 export interface PreparedFile extends AudioAnalysis {
   path: string;
@@ -27,6 +31,12 @@ export function listSeekableFormats(
   return container?.isAac ? ['m4a', 'wav'] : ['wav'];
 }
 
+/** mediabunny has no error type for a malformed track. */
+function rethrowRemuxError(error: unknown): never {
+  if (isAbortError(error) || isStorageFullError(error)) throw error;
+  throw new ConversionError(`The track cannot be remuxed: ${String(error)}`, { cause: error });
+}
+
 async function convertFile(
   context: CoreContext,
   original: PreparedFile,
@@ -37,18 +47,20 @@ async function convertFile(
   const path = getAudioFilePath(adapters.idGenerator.createId(), format);
   await markFileUnreferenced(db, path);
   try {
-    if (format === 'm4a') await remuxToM4a(adapters.fileStore, original.path, path, signal);
+    if (format === 'm4a')
+      await remuxToM4a(adapters.fileStore, original.path, path, signal).catch(rethrowRemuxError);
     else await decodeToWav(adapters, original.path, path, signal);
     const analysis = await analyzeAudio(adapters.audioDecoder, path, signal);
     if (Math.abs(analysis.durationMs - original.durationMs) > DURATION_TOLERANCE_MS) {
-      throw new Error(
+      throw new ConversionError(
         `durationMs of the ${format} file (${analysis.durationMs}) differs from the original's (${original.durationMs})`,
       );
     }
     return { ...analysis, path };
   } catch (error) {
     await deleteUnreferencedFile(context, path);
-    if (isAbortError(error) || isStorageFullError(error)) throw error;
+    // Any other error can be temporary, and leaves the recording to be prepared again.
+    if (!(error instanceof ConversionError || error instanceof AudioDecodeError)) throw error;
     adapters.errorReporter.report(error, `convert a recording to ${format}`);
     return null;
   }

@@ -83,6 +83,22 @@ test('prepares a failed recording on retry', async () => {
   expect(await app.services.recordings.getRecording(app.id)).toMatchObject({ audioStatus: 'ready' });
 });
 
+test('remuxes on retry after the decoder failed while verifying the replacement', async () => {
+  const app = await createAppWithUnprepared(await createAdtsFile(2_000));
+  const { decode } = app.adapters.audioDecoder;
+  jest
+    .spyOn(app.adapters.audioDecoder, 'decode')
+    .mockImplementationOnce(decode)
+    .mockRejectedValueOnce(new Error('The media services were reset'));
+  await app.prepare();
+  app.adapters.errorReporter.takeErrors();
+
+  app.services.recordings.retryPreparation();
+  await app.waitUntilIdle();
+
+  expect(await listAudioFiles(app)).toEqual([expect.stringMatching(/\.m4a$/)]);
+});
+
 test('resumes after a relaunch', async () => {
   const app = await createAppWithUnprepared(await createAdtsFile(2_000));
   await app.close();

@@ -49,10 +49,10 @@ export async function runScenario(
   { workDirectory, ...planOptions }: Parameters<typeof planTrials>[1] & { workDirectory: string },
 ): Promise<TrialResult[]> {
   const templateDirectory = path.join(workDirectory, scenarioName);
-  const directory = `${templateDirectory}-trial`;
   const { callSites, snapshots } = await child.runCommand('recordBaseline', scenarioName, templateDirectory);
   const results: TrialResult[] = [];
   for (const trial of planTrials(callSites, planOptions)) {
+    const directory = `${templateDirectory}-${results.length}`;
     cpSync(templateDirectory, directory, { recursive: true });
     const faults = trial.relaunchFault ? [trial.fault, trial.relaunchFault] : [trial.fault];
     results.push({

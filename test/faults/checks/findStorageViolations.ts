@@ -1,10 +1,10 @@
 import { sql, type Kysely } from 'kysely';
 
 import { listReferencedPaths } from '../../../src/core/backup/backupFormat';
+import { MODEL_IDS } from '../../../src/core/models/modelCatalog';
 import type { Session } from '../../../src/core/openSession';
 import { CONTENT_DATABASE_PATH, DEVICE_DATABASE_PATH } from '../../../src/core/runtime/storagePaths';
 import type { FileStore } from '../../../src/ports/FileStore';
-import { MODEL_IDS } from '../../../src/core/models/modelCatalog';
 
 const DATABASE_PATHS = [CONTENT_DATABASE_PATH, DEVICE_DATABASE_PATH].flatMap((path) => [
   path,

@@ -12,7 +12,7 @@ export type Snapshot = string[];
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 /** Row numbers, times and counters that depend on how often a job was started. */
-const VARYING_COLUMNS = ['id', 'chunkId', 'createdAt', 'updatedAt', 'attemptCount'];
+const VARYING_COLUMNS = ['id', 'chunkId', 'createdAt', 'updatedAt', 'attemptCount', 'bodyVersion'];
 const MAX_VALUE_LENGTH = 60;
 
 function abbreviateValue(value: SqlRow[string]) {

@@ -1,5 +1,6 @@
 import { cpSync } from 'node:fs';
 
+import { closeAndCopy } from '../app/closeAndCopy';
 import { launchApp } from '../app/launchApp';
 import { runStep } from '../app/runStep';
 import { findStorageViolations } from '../checks/findStorageViolations';
@@ -15,10 +16,10 @@ export interface Baseline {
 }
 
 async function prepareTemplate(scenario: Scenario, templateDirectory: string): Promise<void> {
-  const app = await launchApp(templateDirectory);
+  const directory = `${templateDirectory}-preparation`;
+  const app = await launchApp(directory);
   await scenario.prepare?.(app);
-  await app.context.tasks.waitUntilIdle();
-  await app.close();
+  await closeAndCopy(app, directory, templateDirectory);
 }
 
 /** Taking a snapshot calls adapters too, so the calls are counted in a run of their own. */

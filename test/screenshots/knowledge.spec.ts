@@ -129,3 +129,14 @@ test('embedding that waits for the battery', async ({ app, page, capture }) => {
   await expect(page.getByText('Paused until the battery is charged.')).toBeVisible();
   await capture('knowledge-embedding-paused');
 });
+
+test('embedding that crashed repeatedly', async ({ app, page, capture, problems }) => {
+  await app.open({ start: 'models' });
+  await app.evaluate(({ adapters, services }) => {
+    adapters.keyValueStore.set('crashCount.embedding', '3');
+    return services.knowledge.createNote({ title: 'Budget', body: 'The budget is 960 euros.' });
+  });
+  await expect(page.getByText(/^The app closed several times/)).toBeVisible();
+  await capture('knowledge-embedding-failed', { narrow: true });
+  problems.splice(0);
+});

@@ -7,6 +7,7 @@ import {
   type InferenceScheduler,
 } from '../models/InferenceScheduler';
 import { AbortError, isAbortError } from '../runtime/abort';
+import { resetCrashCount, runWithCrashGuard } from '../runtime/crashGuard';
 import { TEMPORARY_DIRECTORY } from '../runtime/storagePaths';
 import { createWorker } from '../runtime/worker';
 import { IMAGE_TEXT_INSTRUCTION, NO_TEXT_REPLY } from './imageTextPrompt';
@@ -17,6 +18,7 @@ import { extractTopics } from './topics/extractTopics';
 /** The projector makes one token of 32 × 32 pixels, so an image takes at most 1,600 tokens. */
 const MODEL_IMAGE_SIDE_PIXELS = 1_280;
 const MAX_OUTPUT_TOKEN_COUNT = 1_536;
+const CRASH_GUARD_KEY = 'imageText';
 
 interface RecognizedText {
   body: string;
@@ -84,7 +86,7 @@ export function createImageTextReader(
     if (!image) return false;
     let text: RecognizedText;
     try {
-      text = await recognizeText(image.filePath);
+      text = await runWithCrashGuard(adapters, CRASH_GUARD_KEY, () => recognizeText(image.filePath));
     } catch (error) {
       if (error instanceof InferenceInterruptedError) return true;
       if (error instanceof ModelMissingError || isAbortError(error)) return false;
@@ -106,6 +108,7 @@ export function createImageTextReader(
     },
 
     async retryImageText(sourceId: string): Promise<void> {
+      resetCrashCount(adapters, CRASH_GUARD_KEY);
       await db
         .updateTable('sources')
         .set({ textStatus: 'recognition_pending' })

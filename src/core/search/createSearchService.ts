@@ -39,6 +39,8 @@ export function createSearchService(context: CoreContext, dependencies: SearchDe
     },
     /** Null when nothing waits for an installed embedder. */
     embeddingProgressAtom: embeddingQueue.progressAtom,
+    hasEmbeddingFailedAtom: embeddingQueue.hasFailedAtom,
+    retryEmbedding: embeddingQueue.retry,
     /** Call after committing a source with `indexStatus` `pending`. Resolves when keyword search finds it. */
     indexSource: indexer.indexSource,
     searchSources: (request: SourceQuery) => searchSources(db, request),

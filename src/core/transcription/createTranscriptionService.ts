@@ -34,6 +34,7 @@ export function createTranscriptionService(
 
     async enqueue(recordingId, options = {}) {
       if ((options.vocabulary ?? '').length > MAX_VOCABULARY_LENGTH) return fail('vocabulary_too_long');
+      runner.resetCrashCount();
       const outcome = await db.transaction().execute((transaction) =>
         admitJob(transaction, {
           recordingId,

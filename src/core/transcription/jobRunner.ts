@@ -9,6 +9,7 @@ import {
 } from '../models/InferenceScheduler';
 import { withAbortController } from '../runtime/abort';
 import type { CoreContext } from '../runtime/CoreContext';
+import { RepeatedCrashError, resetCrashCount, runWithCrashGuard } from '../runtime/crashGuard';
 import { isStorageFullError } from '../runtime/storageReserve';
 import {
   claimNextJob,
@@ -23,6 +24,8 @@ import { transcribeRecording } from './transcribeRecording';
 import type { TranscriptionProgress } from './TranscriptionService';
 
 const KEEP_AWAKE_TAG = 'transcription';
+/** One key for all recordings, because a model that crashes on loading does so for each. */
+const CRASH_GUARD_KEY = 'transcription';
 
 interface RunnerDependencies {
   inference: InferenceScheduler;
@@ -33,6 +36,7 @@ interface RunnerDependencies {
 function getFailureCode(error: unknown): TranscriptionFailureCode {
   if (error instanceof ModelMissingError) return 'model_missing';
   if (error instanceof AudioDecodeError) return 'audio_unreadable';
+  if (error instanceof RepeatedCrashError) return 'crashed_repeatedly';
   return isStorageFullError(error) ? 'insufficient_storage' : 'transcription_failed';
 }
 
@@ -54,7 +58,9 @@ export function createJobRunner(
         return setStatus(transaction, recordingId, 'queued');
       }
       const failureCode = getFailureCode(error);
-      if (failureCode === 'transcription_failed') adapters.errorReporter.report(error, 'transcription');
+      if (failureCode === 'transcription_failed' || failureCode === 'crashed_repeatedly') {
+        adapters.errorReporter.report(error, 'transcription');
+      }
       await failJob(transaction, recordingId, failureCode);
     });
   }
@@ -74,7 +80,9 @@ export function createJobRunner(
       emitStatusChange(recordingId);
       await adapters.keepAwake.activate(KEEP_AWAKE_TAG);
       const onProgress = (progress: TranscriptionProgress) => store.set(progressAtom, progress);
-      await transcribeRecording(context, job, { inference, signal, onProgress });
+      await runWithCrashGuard(adapters, CRASH_GUARD_KEY, (onWindowCommitted) =>
+        transcribeRecording(context, job, { inference, signal, onProgress, onWindowCommitted }),
+      );
     } catch (error) {
       await recordError(recordingId, error, signal);
     } finally {
@@ -92,6 +100,7 @@ export function createJobRunner(
       if (job) await withAbortController([tasks.shutdownSignal], (controller) => runJob(job, controller));
       return job !== undefined;
     },
+    resetCrashCount: () => resetCrashCount(adapters, CRASH_GUARD_KEY),
     /** Returns the running job to `queued`. */
     pauseActiveRun: () => activeRun?.controller.abort(),
     /** Stops the engine if the running job was cancelled or its recording deleted. */

@@ -19,13 +19,14 @@ interface RunOptions {
   inference: InferenceScheduler;
   signal: AbortSignal;
   onProgress(progress: TranscriptionProgress): void;
+  onWindowCommitted(): void;
 }
 
 /** Runs `job` from its resume offset to the end. Each window commits together with the new offset. */
 export async function transcribeRecording(
   { adapters, db, changes }: CoreContext,
   job: JobRow,
-  { inference, signal, onProgress }: RunOptions,
+  { inference, signal, onProgress, onWindowCommitted }: RunOptions,
 ): Promise<void> {
   const { recordingId } = job;
   const jobOptions = { priority: 'transcription', signal } as const;
@@ -54,6 +55,7 @@ export async function transcribeRecording(
         .where('recordingId', '=', recordingId)
         .execute();
     });
+    onWindowCommitted();
     changes.emit({ topic: 'transcript', id: recordingId });
     estimator.recordWindow(speechWindow.endMs);
     reportProgress(speechWindow.endMs);

@@ -3,7 +3,11 @@ import type { Generated } from 'kysely';
 import type { TranscriptStatus } from './recordings';
 
 export type TranscriptionFailureCode =
-  'model_missing' | 'insufficient_storage' | 'audio_unreadable' | 'transcription_failed';
+  | 'model_missing'
+  | 'insufficient_storage'
+  | 'audio_unreadable'
+  | 'crashed_repeatedly'
+  | 'transcription_failed';
 
 export interface TranscriptionTables {
   /** A row exists while the recording's `transcriptStatus` is `queued`, `running` or `failed`. */

@@ -2,6 +2,7 @@ import { atom } from 'jotai/vanilla';
 
 import type { CoreContext } from '../../runtime/CoreContext';
 import { withAbortController } from '../../runtime/abort';
+import { resetCrashCount, runWithCrashGuard } from '../../runtime/crashGuard';
 import { isStorageFullError } from '../../runtime/storageReserve';
 import { createWorker } from '../../runtime/worker';
 import type { Recording } from '../recordingStore';
@@ -10,6 +11,8 @@ import { prepareRecording } from './prepareRecording';
 export type PreparationFailureCode = 'insufficient_storage' | 'preparation_failed';
 
 const KEEP_AWAKE_TAG = 'recording preparation';
+
+const getCrashGuardKey = (recordingId: string) => `preparation.${recordingId}`;
 
 /** Prepares the recordings whose `audioStatus` is `preparing`, oldest first. Their rows are the durable queue. */
 export function createPreparationQueue(context: CoreContext) {
@@ -34,7 +37,9 @@ export function createPreparationQueue(context: CoreContext) {
     try {
       // A job starts over after backgrounding, so auto-lock would keep a long recording from ever finishing.
       await adapters.keepAwake.activate(KEEP_AWAKE_TAG);
-      await prepareRecording(context, recording, controller.signal);
+      await runWithCrashGuard(adapters, getCrashGuardKey(recording.id), () =>
+        prepareRecording(context, recording, controller.signal),
+      );
     } catch (error) {
       if (controller.signal.aborted) return;
       const code = isStorageFullError(error) ? 'insufficient_storage' : 'preparation_failed';
@@ -55,20 +60,24 @@ export function createPreparationQueue(context: CoreContext) {
     return true;
   });
 
-  function retry(): void {
+  function requeueFailedJobs(): void {
     store.set(failuresAtom, {});
     worker.wake();
   }
 
   return {
     failuresAtom,
-    retry,
+    /** The user's retry, which also runs the jobs that crashed repeatedly. */
+    retry(): void {
+      Object.keys(store.get(failuresAtom)).forEach((id) => resetCrashCount(adapters, getCrashGuardKey(id)));
+      requeueFailedJobs();
+    },
     wake: worker.wake,
     start(): void {
       tasks.onShutdown(
         adapters.appLifecycle.subscribe((state) => {
           if (state === 'background') activeJob?.controller.abort();
-          if (state === 'active') retry();
+          if (state === 'active') requeueFailedJobs();
         }),
       );
       worker.wake();
@@ -76,7 +85,8 @@ export function createPreparationQueue(context: CoreContext) {
     /** Call after the recording's row is deleted. */
     abortJob(recordingId: string): void {
       if (activeJob?.recordingId === recordingId) activeJob.controller.abort();
-      if (recordingId in store.get(failuresAtom)) retry();
+      resetCrashCount(adapters, getCrashGuardKey(recordingId));
+      if (recordingId in store.get(failuresAtom)) requeueFailedJobs();
     },
   };
 }

@@ -2,6 +2,7 @@ import { atom } from 'jotai/vanilla';
 
 import { AbortError, isAbortError, withAbortController } from '../../runtime/abort';
 import type { CoreContext } from '../../runtime/CoreContext';
+import { RepeatedCrashError, resetCrashCount, runWithCrashGuard } from '../../runtime/crashGuard';
 import { createWorker } from '../../runtime/worker';
 import { createYielder } from '../../runtime/yielder';
 import type { SearchDependencies } from '../SearchDependencies';
@@ -17,6 +18,7 @@ import {
 import { isEngineUnavailable } from './isEngineUnavailable';
 
 const CHUNKS_PER_TRANSACTION = 8;
+const CRASH_GUARD_KEY = 'embedding';
 
 /** Counts chunks since the queue was last empty. */
 interface EmbeddingProgress {
@@ -31,6 +33,8 @@ export function createEmbeddingQueue(context: CoreContext, { models, inference }
   const { adapters, db, store, tasks } = context;
   const embedderId = models.embedderProfile.id;
   const progressAtom = atom<EmbeddingProgress | null>(null);
+  /** The queue stopped after repeated crashes, and waits for `retry`. */
+  const hasFailedAtom = atom(false);
   const yieldIfNeeded = createYielder();
   /** Skipped until the next launch, so that one failing source does not hold up the others. */
   const failedSourceIds: string[] = [];
@@ -77,7 +81,7 @@ export function createEmbeddingQueue(context: CoreContext, { models, inference }
   }
 
   async function findNextSource() {
-    if (!models.isSetReady('language')) return undefined;
+    if (!models.isSetReady('language') || store.get(hasFailedAtom)) return undefined;
     if (remainingCount === null) await queueOutdatedSources(db, embedderId);
     return selectQueuedSources(db)
       .where('id', 'not in', failedSourceIds)
@@ -97,10 +101,11 @@ export function createEmbeddingQueue(context: CoreContext, { models, inference }
     await publishProgress(isPaused);
     if (isPaused) return false;
     try {
-      await embedNextChunks(source.id);
+      await runWithCrashGuard(adapters, CRASH_GUARD_KEY, () => embedNextChunks(source.id));
     } catch (error) {
       if (isAbortError(error) || isEngineUnavailable(error)) return false;
-      failedSourceIds.push(source.id);
+      if (error instanceof RepeatedCrashError) store.set(hasFailedAtom, true);
+      else failedSourceIds.push(source.id);
       adapters.errorReporter.report(error, `embed source ${source.id}`);
     }
     return true;
@@ -110,6 +115,12 @@ export function createEmbeddingQueue(context: CoreContext, { models, inference }
 
   return {
     progressAtom,
+    hasFailedAtom,
+    retry(): void {
+      resetCrashCount(adapters, CRASH_GUARD_KEY);
+      store.set(hasFailedAtom, false);
+      worker.wake();
+    },
     wake(): void {
       remainingCount = null;
       worker.wake();

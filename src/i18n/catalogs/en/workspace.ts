@@ -149,6 +149,7 @@ export const workspaceFailures = {
   too_long: 'This recording is longer than the free limit.',
   vocabulary_too_long: 'The list of names and terms is too long. Shorten it and try again.',
   audio_unreadable: "Part of the audio couldn't be read. The text up to that point is kept.",
+  crashed_repeatedly: 'The app closed several times while transcribing. Close other apps, then try again.',
   transcription_failed: 'Something went wrong. Try again to continue from where it stopped.',
   no_highlights_found: 'No quote stood out. Touch and hold a paragraph to choose your own.',
   highlights_failed: "Couldn't pick highlights. Please try again.",

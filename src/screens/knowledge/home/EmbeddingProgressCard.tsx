@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../../state/services';
 import { Card } from '../../../ui/Card';
+import { Notice } from '../../../ui/Notice';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
@@ -13,7 +14,19 @@ const MIN_VISIBLE_TOTAL_COUNT = 20;
 
 export function EmbeddingProgressCard() {
   const { t } = useTranslation();
-  const progress = useAtomValue(useServices().search.embeddingProgressAtom);
+  const { search } = useServices();
+  const progress = useAtomValue(search.embeddingProgressAtom);
+  const hasFailed = useAtomValue(search.hasEmbeddingFailedAtom);
+  if (hasFailed) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('knowledge.embedding.failed')}
+        action={{ label: t('common.retry'), onPress: search.retryEmbedding }}
+        style={styles.notice}
+      />
+    );
+  }
   if (!progress || (progress.totalCount < MIN_VISIBLE_TOTAL_COUNT && !progress.isPaused)) return null;
 
   return (
@@ -35,5 +48,6 @@ export function EmbeddingProgressCard() {
 
 const styles = StyleSheet.create({
   card: { gap: 0, marginTop: spacing.lg },
+  notice: { marginTop: spacing.lg },
   progress: { marginTop: spacing.md },
 });

@@ -157,6 +157,24 @@ describe('leaving the foreground', () => {
     await expect(result).rejects.toThrow(InferenceInterruptedError);
   });
 
+  test.each([
+    ['keeps the engine of a job that a system overlay stopped', 'inactive', ['load languageModel']],
+    [
+      'loads the engine again after the background',
+      'background',
+      ['load languageModel', 'unload languageModel', 'load languageModel'],
+    ],
+  ])('%s', async (_title, state, expectedEvents) => {
+    const { scheduler, events, adapters } = await createScheduler();
+    const { result } = await startJob(scheduler.withLanguageModel);
+    adapters.appLifecycle.setState(state);
+    adapters.appLifecycle.setState('active');
+
+    await Promise.allSettled([result, scheduler.withLanguageModel(createOptions(), doNothing)]);
+
+    expect(events).toEqual(expectedEvents);
+  });
+
   test('unloads the engines', async () => {
     const { scheduler, events, adapters, waitUntilIdle } = await createScheduler();
     await scheduler.withEmbedder(createOptions(), doNothing);

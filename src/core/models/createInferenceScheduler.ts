@@ -61,9 +61,9 @@ export function createInferenceScheduler(
       if (currentJob.interruption) throw currentJob.interruption;
       return result;
     } catch (error) {
-      // A context can stay broken after an engine error, and after iOS has revoked its GPU work.
-      const isCancelled = isAbortError(error) && !currentJob.interruption;
-      if (!isCancelled) await cache.unloadWhere((candidate) => candidate === loader);
+      // A context can stay broken after an engine error. One that was only stopped is intact.
+      const isStopped = isAbortError(error) || error === currentJob.interruption;
+      if (!isStopped) await cache.unloadWhere((candidate) => candidate === loader);
       throw currentJob.interruption ?? error;
     } finally {
       runningJob = null;
@@ -84,6 +84,7 @@ export function createInferenceScheduler(
   function applyLifecycleState(state: LifecycleState): void {
     if (state === 'active') return lock.grantNext();
     interruptJob(new InferenceInterruptedError(`The app's state became ${state}`));
+    // iOS revokes GPU work in the background only, which leaves the context broken.
     if (state === 'background') tasks.run('unload engines', () => unloadAfterJob(() => true));
   }
 

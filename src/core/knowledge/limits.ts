@@ -9,5 +9,5 @@ export const MAX_BODY_LENGTH = 20_000_000;
 export const MAX_EDITABLE_BODY_LENGTH = 200_000;
 
 export const MAX_PDF_PAGE_COUNT = 5_000;
-/** Android's extractor holds the whole PDF on the Java heap. */
-export const MAX_FILE_BYTES = { text: 20_000_000, pdf: 300_000_000, image: 100_000_000 };
+/** Android's extractor needs a Java heap of about twice the PDF's size, and some phones allow only 256 MB. */
+export const MAX_FILE_BYTES = { text: 20_000_000, pdf: 100_000_000, image: 100_000_000 };

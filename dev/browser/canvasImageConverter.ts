@@ -7,7 +7,10 @@ export function createCanvasImageConverter(fileStore: OpfsFileStore): ImageConve
       const image = await createImageBitmap(new Blob([await fileStore.readFile(sourcePath)]));
       const scale = Math.min(1, maxSidePixels / Math.max(image.width, image.height));
       const canvas = new OffscreenCanvas(Math.ceil(image.width * scale), Math.ceil(image.height * scale));
-      canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
+      const context = canvas.getContext('2d')!;
+      context.fillStyle = 'white';
+      context.fillRect(0, 0, canvas.width, canvas.height);
+      context.drawImage(image, 0, 0, canvas.width, canvas.height);
       await fileStore.replaceFile(destinationPath, await canvas.convertToBlob({ type: 'image/jpeg' }));
     },
   };

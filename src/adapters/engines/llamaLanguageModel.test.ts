@@ -2,7 +2,7 @@ import { createLlamaLanguageModel } from './llamaLanguageModel';
 
 function createEngine(overrides = {}) {
   const engine = {
-    completion: jest.fn(async () => ({ text: 'Hello' })),
+    completion: jest.fn(async () => ({ text: 'Hello', stopped_eos: true })),
     stopCompletion: jest.fn(),
     initMultimodal: async () => true,
     release: jest.fn(async () => {}),
@@ -36,7 +36,9 @@ test('turns thinking off and passes the options that would persist', async () =>
 });
 
 test('returns the parsed content, not the fenced text, under a schema', async () => {
-  const { load } = createEngine({ completion: async () => ({ text: '```json\n[1]\n```', content: '[1]' }) });
+  const { load } = createEngine({
+    completion: async () => ({ text: '```json\n[1]\n```', content: '[1]', stopped_eos: true }),
+  });
 
   const { text } = await (await load()).complete(createRequest({ jsonSchema: { type: 'array' } }));
 
@@ -54,6 +56,12 @@ test.each(['Context is full', 'Not enough context space'])(
     });
   },
 );
+
+test('rejects the partial text that the engine returns after a failed decode', async () => {
+  const { load } = createEngine({ completion: async () => ({ text: 'The budget is', stopped_eos: false }) });
+
+  await expect((await load()).complete(createRequest())).rejects.toThrow('stopped without a reason');
+});
 
 test('repeats a stop that arrived before generation began', async () => {
   const controller = new AbortController();

@@ -9,6 +9,8 @@ type ResolvePath = (relativePath: string) => string;
 const SAMPLING_PARAMS = { top_k: 20, top_p: 0.8, min_p: 0, penalty_repeat: 1, penalty_present: 0 };
 /** Bounds the memory and the share of the context that one image takes. */
 const MAX_IMAGE_TOKEN_COUNT = 1536;
+/** The engine notices a stop only between batches of the prompt. Its default batch has 2,048 tokens. */
+const BATCH_TOKEN_COUNT = 256;
 
 function convertMessage(
   { role, text, imagePath }: PromptMessage,
@@ -39,7 +41,10 @@ function createCompletionParams(request: CompletionRequest, resolvePath: Resolve
 function getFinishReason(result: NativeCompletionResult, signal: AbortSignal): Completion['finishReason'] {
   if (signal.aborted || result.interrupted) return 'aborted';
   if (result.context_full || result.truncated) return 'context_full';
-  return result.stopped_limit ? 'max_tokens' : 'stop';
+  if (result.stopped_limit) return 'max_tokens';
+  if (result.stopped_eos || result.stopped_word) return 'stop';
+  // When llama_decode fails, as it does without memory or the GPU, llama.rn resolves with the text so far.
+  throw new Error(`The engine stopped without a reason after ${result.text.length} characters`);
 }
 
 async function complete(
@@ -87,6 +92,7 @@ export function createLlamaLanguageModel(initLlama: InitLlama, resolvePath: Reso
       const engine = await initLlama({
         model: resolvePath(modelPath),
         n_ctx: contextTokenCount,
+        n_batch: BATCH_TOKEN_COUNT,
         // Several sequences would divide n_ctx among them.
         n_parallel: 1,
         // Shifting would silently drop the start of a long prompt.

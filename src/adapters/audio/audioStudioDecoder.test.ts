@@ -127,6 +127,19 @@ test('waits for a running onChunk before it rejects with a native error', async 
   expect(onRejected).not.toHaveBeenCalled();
 });
 
+test('resumes after the last delivered sample when the native decoder fails midway', async () => {
+  const { emitChunk, emitError } = startDecoding({ startMs: 30_000 });
+  emitChunk(new Array(16_000).fill(0));
+  await flushPromises();
+
+  emitError('DECODE_FAILED');
+  await flushPromises();
+
+  expect(nativeModule.streamAudioData).toHaveBeenLastCalledWith(
+    expect.objectContaining({ startTimeMs: 31_000 }),
+  );
+});
+
 test.each([
   ['UNSUPPORTED_FORMAT', 'unsupported'],
   ['DECODE_FAILED', 'unsupported'],

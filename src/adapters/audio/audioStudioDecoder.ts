@@ -8,7 +8,8 @@ import {
 } from '../../ports/AudioDecoder';
 import { createPcmConverter, type PcmConverter } from './pcmConverter';
 
-const FORMAT_ERROR_CODES = ['ERR_AUDIO_STREAM_UNSUPPORTED_FORMAT', 'ERR_AUDIO_STREAM_DECODE_FAILED'];
+const DECODE_ERROR_CODE = 'ERR_AUDIO_STREAM_DECODE_FAILED';
+const FORMAT_ERROR_CODES = ['ERR_AUDIO_STREAM_UNSUPPORTED_FORMAT', DECODE_ERROR_CODE];
 
 function translateError(error: unknown, path: string): unknown {
   if (!(error instanceof AudioStreamError) || !FORMAT_ERROR_CODES.includes(error.code)) return error;
@@ -54,30 +55,53 @@ function createChunkConsumer({ signal, onChunk }: DecodeOptions) {
   };
 }
 
+async function streamFile(fileUri: string, options: DecodeOptions): Promise<void> {
+  const consumer = createChunkConsumer(options);
+  try {
+    await streamAudioData(
+      {
+        fileUri,
+        startTimeMs: options.startMs > 0 ? options.startMs : undefined,
+        targetSampleRate: PCM_SAMPLE_RATE_HZ,
+        // iOS ignores `channels`, so each chunk is mixed down by its own channel count.
+        channels: 1,
+        signal: options.signal,
+      },
+      { onChunk: consumer.consumeChunk },
+    );
+  } catch (error) {
+    await consumer.close();
+    if (!options.signal.aborted) throw error;
+  }
+}
+
 export function createAudioStudioDecoder({
   resolveUri,
 }: {
   resolveUri: (path: string) => string;
 }): AudioDecoder {
-  return {
-    async decode(path, options) {
-      const consumer = createChunkConsumer(options);
-      try {
-        await streamAudioData(
-          {
-            fileUri: resolveUri(path),
-            startTimeMs: options.startMs > 0 ? options.startMs : undefined,
-            targetSampleRate: PCM_SAMPLE_RATE_HZ,
-            // iOS ignores `channels`, so each chunk is mixed down by its own channel count.
-            channels: 1,
-            signal: options.signal,
-          },
-          { onChunk: consumer.consumeChunk },
-        );
-      } catch (error) {
-        await consumer.close();
-        if (!options.signal.aborted) throw translateError(error, path);
-      }
-    },
-  };
+  /**
+   * An interrupted iOS reader and a reclaimed Android codec give the same error as a damaged file. Decoding therefore
+   * resumes after the last delivered sample, and fails only when an attempt delivers nothing.
+   */
+  async function decode(path: string, options: DecodeOptions): Promise<void> {
+    let sampleCount = 0;
+    function onChunk(samples: Int16Array) {
+      sampleCount += samples.length;
+      return options.onChunk(samples);
+    }
+    try {
+      await streamFile(resolveUri(path), { ...options, onChunk });
+    } catch (error) {
+      const isResumable =
+        error instanceof AudioStreamError && error.code === DECODE_ERROR_CODE && sampleCount > 0;
+      if (!isResumable) throw translateError(error, path);
+      await decode(path, {
+        ...options,
+        startMs: options.startMs + (sampleCount * 1000) / PCM_SAMPLE_RATE_HZ,
+      });
+    }
+  }
+
+  return { decode };
 }

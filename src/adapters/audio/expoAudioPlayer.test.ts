@@ -9,6 +9,7 @@ jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync
 const TRACK = { path: 'library/recordings/a.m4a', title: 'Lecture 7' };
 const IDLE_STATUS = {
   currentTime: 0,
+  playbackRate: 1,
   playing: false,
   timeControlStatus: 'paused',
   didJustFinish: false,
@@ -191,4 +192,15 @@ describe('the lock screen', () => {
 
     expect(native.lockScreenTitle).toBeFalsy();
   });
+});
+
+test('restores the selected rate when the player resumes at normal speed', async () => {
+  const { native, player, loadTrack } = createPlayer();
+  await loadTrack();
+  player.setRate(1.5);
+  native.setPlaybackRate.mockClear();
+
+  native.emitStatus({ playing: true, playbackRate: 1 });
+
+  expect(native.setPlaybackRate).toHaveBeenCalledWith(1.5, 'medium');
 });

@@ -6,6 +6,8 @@ import { createLockScreenControls } from './lockScreenControls';
 
 const STATUS_INTERVAL_MS = 250;
 const LOAD_TIMEOUT_MS = 15_000;
+/** The native rate is a 32-bit float. */
+const RATE_TOLERANCE = 0.01;
 
 /** `replace` returns at once, and a file that cannot be played is reported only by a status event. */
 function loadSource(player: NativePlayer, uri: string): Promise<void> {
@@ -48,12 +50,22 @@ export function createExpoAudioPlayer(resolveUri: (path: string) => string): Aud
   });
   const lockScreenControls = createLockScreenControls(player);
   let loadedTitle: string | null = null;
+  let selectedRate = 1;
+
+  function setRate(rate: number): void {
+    selectedRate = rate;
+    // `medium` is the time-domain pitch algorithm on iOS, which suits speech.
+    player.setPlaybackRate(rate, 'medium');
+  }
 
   player.addListener('playbackStatusUpdate', (status) => {
     // ExoPlayer keeps `playWhenReady` at the end, so the next seek would start it again.
     if (status.didJustFinish) player.pause();
     // A source cannot be removed from the player, and the iOS lock screen can still start it.
     if (loadedTitle === null && status.playing) player.pause();
+    // iOS resumes at normal speed after an interruption.
+    if (status.playing && Math.abs(status.playbackRate - selectedRate) > RATE_TOLERANCE)
+      setRate(selectedRate);
   });
 
   async function unload(): Promise<void> {
@@ -79,8 +91,7 @@ export function createExpoAudioPlayer(resolveUri: (path: string) => string): Aud
     pause: async () => player.pause(),
     // iOS defaults to an unlimited tolerance, which can land seconds away.
     seekTo: (positionMs) => player.seekTo(positionMs / 1000, 0, 0),
-    // `medium` is the time-domain pitch algorithm on iOS, which suits speech.
-    setRate: (rate) => player.setPlaybackRate(rate, 'medium'),
+    setRate,
     subscribe(listener) {
       const subscription = player.addListener('playbackStatusUpdate', (status) => {
         if (loadedTitle !== null) listener(describeStatus(status));

@@ -1,5 +1,11 @@
-import { AudioModule, requestNotificationPermissionsAsync, setAudioModeAsync } from 'expo-audio';
-import { Platform } from 'react-native';
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  requestNotificationPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from 'expo-audio';
+import { PermissionsAndroid, Platform } from 'react-native';
 
 import { applyPlaybackMode } from './audioMode';
 import { createExpoAudioRecorder } from './expoAudioRecorder';
@@ -8,7 +14,9 @@ jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
   AudioQuality: { HIGH: 96 },
   IOSOutputFormat: { MPEG4AAC: 'aac ' },
+  getRecordingPermissionsAsync: jest.fn(),
   requestNotificationPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   setAudioModeAsync: jest.fn(async () => {}),
 }));
 
@@ -44,6 +52,7 @@ const prepareSession = (recorder = createExpoAudioRecorder()) =>
 beforeEach(() => {
   jest.clearAllMocks();
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
   native = createNativeRecorder();
   AudioModule.AudioRecorder.mockImplementation(() => native);
   requestNotificationPermissionsAsync.mockResolvedValue({ granted: true });
@@ -90,6 +99,25 @@ test('records in the foreground only on Android when notifications are denied', 
 
   expect(isBackgroundDenied).toBe(Platform.OS === 'android');
   expect(getLastMode().allowsBackgroundRecording).toBe(Platform.OS === 'ios');
+});
+
+test.each([
+  ['granted', 0],
+  ['undetermined', 1],
+])('with the microphone permission %s, makes %d requests', async (status, requestCount) => {
+  getRecordingPermissionsAsync.mockResolvedValue({ status });
+
+  await createExpoAudioRecorder().requestPermission();
+
+  expect(requestRecordingPermissionsAsync).toHaveBeenCalledTimes(requestCount);
+});
+
+test('does not request a notification permission that is granted', async () => {
+  PermissionsAndroid.check.mockResolvedValue(true);
+
+  await prepareSession();
+
+  expect(requestNotificationPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('keeps the recording mode when a player applies its own', async () => {

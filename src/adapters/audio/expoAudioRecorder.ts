@@ -7,10 +7,11 @@ import {
   requestRecordingPermissionsAsync,
   type AudioRecorder as NativeRecorder,
 } from 'expo-audio';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 
 import type {
   AudioRecorder,
+  MicrophonePermission,
   RecorderSession,
   RecorderSessionOptions,
   RecorderStatus,
@@ -40,9 +41,18 @@ function createRecorderOptions(maxSizeBytes: number | undefined) {
   };
 }
 
+// On Android even a request for a granted permission pauses the activity. The app then counts as being in the
+// background, which stops inference and unloads the engines, so both permissions are checked first.
+
+async function requestMicrophonePermission(): Promise<MicrophonePermission> {
+  const { status } = await getRecordingPermissionsAsync();
+  return status === 'granted' ? status : (await requestRecordingPermissionsAsync()).status;
+}
+
 /** From Android 13, preparing a background recorder throws without the notification permission. */
 async function requestBackgroundPermission(): Promise<boolean> {
   if (Platform.OS !== 'android' || Platform.Version < ANDROID_13_API_LEVEL) return true;
+  if (await PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS)) return true;
   return (await requestNotificationPermissionsAsync()).granted;
 }
 
@@ -122,7 +132,7 @@ export function createExpoAudioRecorder(): AudioRecorder {
   return {
     captureDirectory: CAPTURE_DIRECTORY,
     getPermission: async () => (await getRecordingPermissionsAsync()).status,
-    requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
+    requestPermission: requestMicrophonePermission,
     async prepareSession(options) {
       if (hasSession) throw new Error('A recorder session already exists');
       hasSession = true;

@@ -74,7 +74,7 @@ export function createPhoneAdapters(): Adapters {
     embedder: createLlamaEmbedder(initLlama, resolvePath),
     errorReporter,
     filePicker: expoFilePicker,
-    fileStore: createExpoFileStore(blobUtil.fs.hash),
+    fileStore: createExpoFileStore(blobUtil.fs),
     haptics,
     idGenerator,
     imageConverter: createImageConverter(resolveUri),

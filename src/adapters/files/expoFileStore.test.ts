@@ -4,7 +4,8 @@ import { createExpoFileStore } from './expoFileStore';
 
 // jest-expo backs expo-file-system with the library's own in-memory file system.
 const hashFile = jest.fn(async () => 'ABC123');
-const fileStore = createExpoFileStore(hashFile);
+const unlink = jest.fn(async () => {});
+const fileStore = createExpoFileStore({ hash: hashFile, unlink });
 const readAll = async (path) => [...(await fileStore.readBytes(path, 0, 100))];
 
 function createFile(...segments) {
@@ -66,6 +67,22 @@ test('refuses to move a directory into an existing one', async () => {
 
 test('accepts the deletion of a missing path', async () => {
   await expect(fileStore.delete('missing')).resolves.toBeUndefined();
+});
+
+test('deletes a file', async () => {
+  const file = createFile(Paths.document, 'library/a.pdf');
+
+  await fileStore.delete('library/a.pdf');
+
+  expect(file.exists).toBe(false);
+});
+
+test('deletes a directory off the JavaScript thread, by its plain path', async () => {
+  createFile(Paths.document, 'temporary/backup/a.txt');
+
+  await fileStore.delete('temporary/backup');
+
+  expect(unlink).toHaveBeenCalledWith('/mock/document/temporary/backup');
 });
 
 test('hashes by a plain path, which is what blob-util takes', async () => {

@@ -61,10 +61,13 @@ function isTemporaryCopy(uri: string): boolean {
   );
 }
 
-/** `hashFile` is react-native-blob-util's `fs.hash`, which streams the file. */
-export function createExpoFileStore(
-  hashFile: (path: string, algorithm: 'sha256') => Promise<string>,
-): FileStore {
+/** The functions of react-native-blob-util's `fs` that run off the JavaScript thread. Both take plain paths. */
+interface BackgroundFileSystem {
+  hash: (path: string, algorithm: 'sha256') => Promise<string>;
+  unlink: (path: string) => Promise<void>;
+}
+
+export function createExpoFileStore({ hash, unlink }: BackgroundFileSystem): FileStore {
   return {
     async getSizeBytes(path) {
       const file = getFile(path);
@@ -96,9 +99,12 @@ export function createExpoFileStore(
       return getDirectory(sourcePath).move(getDirectory(destinationPath));
     },
     async delete(path) {
-      [getFile(path), getDirectory(path)].find((entry) => entry.exists)?.delete();
+      const file = getFile(path);
+      if (file.exists) file.delete();
+      // Directory.delete() is synchronous, and a backup's working directory holds a file for every source.
+      else if (getDirectory(path).exists) await unlink(resolvePath(path));
     },
-    computeSha256: async (path) => (await hashFile(resolvePath(path), 'sha256')).toLowerCase(),
+    computeSha256: async (path) => (await hash(resolvePath(path), 'sha256')).toLowerCase(),
     copyExternalFile: async ({ uri }, destinationPath) =>
       new File(uri).copy(prepareDestination(destinationPath), { overwrite: true }),
     async releaseExternalFile({ uri }) {

@@ -3,7 +3,7 @@ import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { FileStore } from '../../../ports/FileStore';
 import { throwIfAborted } from '../../runtime/abort';
 import { fail, succeed, type Outcome } from '../../runtime/outcome';
-import { createYielder } from '../../runtime/yielder';
+import { createYielder, waitForNextTurn } from '../../runtime/yielder';
 
 const READ_LENGTH_BYTES = 65_536;
 const LONGEST_BOM_BYTES = 3;
@@ -17,7 +17,7 @@ export async function readTextFile(
   const encoding = getBOMEncoding(await fileStore.readBytes(path, 0, LONGEST_BOM_BYTES)) ?? 'utf-8';
   const decoder = new TextDecoder(encoding, { fatal: true });
   const yieldToEventLoop = createYielder();
-  let body = '';
+  const pieces: string[] = [];
   let hasText = false;
   let isAfterCarriageReturn = false;
   let hasMoreBytes = true;
@@ -33,10 +33,15 @@ export async function readTextFile(
     }
     // NUL is valid in both encodings, but only binary data and other encodings produce it.
     if (text.includes('\0')) return fail('text_binary');
-    body += (isAfterCarriageReturn ? text.replace(/^\n/, '') : text).replace(/\r\n?/g, '\n');
+    pieces.push((isAfterCarriageReturn ? text.replace(/^\n/, '') : text).replace(/\r\n?/g, '\n'));
     isAfterCarriageReturn = text.endsWith('\r');
     hasText ||= /\S/.test(text);
     await yieldToEventLoop();
   }
-  return hasText ? succeed(body) : fail('import_empty');
+  if (!hasText) return fail('import_empty');
+  // Joining copies the whole text in one step.
+  await waitForNextTurn();
+  const body = pieces.join('');
+  await yieldToEventLoop();
+  return succeed(body);
 }

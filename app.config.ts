@@ -1,9 +1,16 @@
-import { existsSync, readFileSync } from 'node:fs';
-
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 
+import type * as BuildManifest from './scripts/models/buildManifest';
 import systemPrompts from './src/i18n/systemPrompts.json';
 import storeProducts from './store-products.json';
+
+// Expo compiles only this file, and tsx's global hook breaks the config plugin of llama.rn.
+const { readBuildManifest } = requireTypeScript(
+  './scripts/models/buildManifest.ts',
+  __filename,
+) as typeof BuildManifest;
 
 const APP_ID = process.env.APP_ID ?? 'app.ondeviceknowledgebase';
 const MAX_SHARED_FILE_COUNT = 50;
@@ -18,22 +25,19 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
-function readModelManifest(): unknown {
-  const manifestPath = process.env.MODEL_MANIFEST ?? 'model-manifest.json';
-  if (!existsSync(manifestPath)) {
-    throw new Error(
-      `The model manifest (${manifestPath}) does not exist. Run "npm run prepare:models -- models", ` +
-        'then set MODEL_MANIFEST=models/model-manifest.json. See docs/models.md.',
-    );
-  }
-  return JSON.parse(readFileSync(manifestPath, 'utf8'));
-}
-
 function readModelServerUrl(): string {
   const url = process.env.MODEL_SERVER_URL;
   if (!url) throw new Error('MODEL_SERVER_URL must be the address of the model server. See docs/models.md.');
   return url;
 }
+
+/** expo-pdf-text-extract holds a whole PDF on the Java heap. */
+const withLargeHeap: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:largeHeap'] = 'true';
+    return manifestConfig;
+  });
 
 const config: ExpoConfig = {
   name: systemPrompts.en.CFBundleDisplayName,
@@ -147,7 +151,12 @@ const config: ExpoConfig = {
     ['expo-sqlite', { enableFTS: true }],
     'llama.rn',
   ],
-  extra: { modelManifest: readModelManifest(), modelServerUrl: readModelServerUrl(), storeProducts },
+  extra: {
+    modelManifest: readBuildManifest(process.env.MODEL_MANIFEST ?? 'model-manifest.json'),
+    modelServerUrl: readModelServerUrl(),
+    storeProducts,
+    eas: { projectId: process.env.EAS_PROJECT_ID },
+  },
 };
 
-export default config;
+export default withLargeHeap(config);

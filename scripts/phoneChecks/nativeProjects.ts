@@ -3,12 +3,16 @@ import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { runCodegen } from './codegen';
 import { runExpoTool } from './runExpoTool';
 
 const CONFIGURATION_PATHS = [
   'app.config.ts',
   'assets',
   'package.json',
+  'scripts/models',
+  'src/core/models',
+  'src/core/runtime/storagePaths.ts',
   'src/i18n/systemPrompts.json',
   'store-products.json',
 ];
@@ -94,5 +98,6 @@ export async function findNativeProjectViolations(projectDirectory: string): Pro
     cpSync(name, path.join(projectDirectory, name), { recursive: true });
   symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
   runExpoTool(['expo', 'prebuild', '--no-install'], projectDirectory);
+  runCodegen(projectDirectory);
   return [...(await findAndroidViolations(projectDirectory)), ...findIosViolations(projectDirectory)];
 }

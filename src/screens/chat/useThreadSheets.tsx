@@ -55,7 +55,7 @@ export function useThreadSheets(onDeleted?: () => void) {
         visible={visibleSheet === 'rename'}
         onClose={closeSheet}
         title={t('chat.thread.renameTitle')}
-        label={t('chat.thread.titleLabel')}
+        label={t('common.title')}
         initialValue={thread.title}
         submitLabel={t('common.save')}
         onSubmit={(title) => rename.run(thread.id, title)}

@@ -33,8 +33,6 @@ export function ModelSetupButton({ setIds, onDownload, onDone }: ModelSetupButto
   }
   if (neededSets.every(({ status }) => status === 'ready'))
     return <Button label={t('common.done')} onPress={onDone} />;
-  const label = sets.some(isMoving)
-    ? t('models.actions.continueWhileDownloading')
-    : t('models.actions.continue');
+  const label = sets.some(isMoving) ? t('models.actions.continueWhileDownloading') : t('common.continue');
   return <Button label={label} onPress={onDone} />;
 }

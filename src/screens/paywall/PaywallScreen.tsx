@@ -49,7 +49,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   );
   const activeFooter = (
     <>
-      <Button label={t('paywall.continue')} onPress={() => navigation.goBack()} />
+      <Button label={t('common.continue')} onPress={() => navigation.goBack()} />
       {entitlement.tier === 'pro_timed' && (
         <Button variant="plain" label={t('paywall.active.extend')} onPress={flow.startExtending} />
       )}

@@ -27,7 +27,7 @@ export function RenameRecordingSheet({ recording, onClose }: RenameRecordingShee
     <TextPromptSheet
       visible={recording !== null}
       title={t('recordings.rename.title')}
-      label={t('recordings.rename.label')}
+      label={t('common.title')}
       initialValue={recording?.title}
       submitLabel={t('common.save')}
       inputProps={{ maxLength: MAX_RECORDING_TITLE_LENGTH }}

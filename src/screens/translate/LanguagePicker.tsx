@@ -69,7 +69,7 @@ export function LanguagePicker({ side, disabled }: { side: keyof LanguagePair; d
         options={options}
         selectedValue={selectedCode}
         onSelect={(code) => translation.selectLanguage(side, code)}
-        search={{ label: t('translate.picker.search'), emptyMessage: t('translate.picker.noMatch') }}
+        search={{ label: t('common.searchLanguages'), emptyMessage: t('common.noLanguageFound') }}
       />
     </>
   );

@@ -146,7 +146,7 @@ export const knowledge = {
     delete: 'Delete source',
     related: 'Related sources',
     noRelatedTitle: 'No related sources yet',
-    noRelatedMessage: 'Sources on the same subject appear here as you add them.',
+    noRelatedMessage: 'Sources on the same subject in this category appear here as you add them.',
     tabs: { pages: 'Pages', text: 'Text', related: 'Related' },
     pagePosition: '{{pageNumber}} of {{pageCount}}',
     citedPassage: 'Passage on page {{pageNumber}}',
@@ -182,7 +182,6 @@ export const knowledge = {
   },
   editor: {
     headings: { note: 'New note', text: 'Paste text', edit: 'Edit text' },
-    title: 'Title',
     body: 'Text',
     notePlaceholder: 'Start writing…',
     textPlaceholder: 'Paste an article, an email or a link',

@@ -22,7 +22,7 @@ export const models = {
       name: 'Speech',
       purpose: 'Transcripts',
       needed: 'Download the speech model to turn audio into text.',
-      deleteMessage: 'You cannot transcribe until you download it again. Your transcripts are kept.',
+      deleteMessage: "You can't transcribe until you download it again. Your transcripts are kept.",
     },
     language: {
       name: 'Language',
@@ -63,7 +63,6 @@ export const models = {
     delete: 'Delete {{name}}',
     downloadAll: 'Download {{size}}',
     downloadAgain: 'Download again',
-    continue: 'Continue',
     continueWhileDownloading: 'Continue while it downloads',
   },
   notices: {

@@ -39,7 +39,6 @@ export const paywall = {
     message: 'You have no limits, and nothing more to pay. Thank you for your early support.',
     familyMessage: 'Someone in your family shares Pro with you. You have no limits.',
   },
-  continue: 'Continue',
 };
 
 export const paywallFailures = {

@@ -35,11 +35,11 @@ export const recordings = {
   },
   search: {
     placeholder: 'Search what was said',
-    resultCount_one: '{{count}} recording',
-    resultCount_other: '{{count}} recordings',
-    limitedResults: 'The first {{count}} recordings',
-    matchCount_one: '{{day}} · {{count}} match',
-    matchCount_other: '{{day}} · {{count}} matches',
+    resultCount_one: '{{count, number}} recording',
+    resultCount_other: '{{count, number}} recordings',
+    limitedResults: 'The first {{count, number}} recordings',
+    matchCount_one: '{{day}} · {{count, number}} match',
+    matchCount_other: '{{day}} · {{count, number}} matches',
     noResultsTitle: 'No matches',
     noResultsMessage:
       'Search covers titles and transcripts. Try another word, or transcribe the recording first.',
@@ -53,8 +53,8 @@ export const recordings = {
     progress: 'Importing {{fileName}}',
     cancel: 'Cancel importing {{fileName}}',
     dismiss: 'Dismiss {{fileName}}',
-    imported_one: '{{count}} recording imported',
-    imported_other: '{{count}} recordings imported',
+    imported_one: '{{count, number}} recording imported',
+    imported_other: '{{count, number}} recordings imported',
   },
   recovered: {
     title: 'Recording recovered',
@@ -66,7 +66,7 @@ export const recordings = {
     duration_limit: 'It reached the limit of {{hours}} hours. You can start a new one.',
     system: 'It was stopped from outside the app. Everything recorded until then is saved.',
   },
-  rename: { title: 'Rename recording', label: 'Title' },
+  rename: { title: 'Rename recording' },
   delete: {
     title: 'Delete “{{title}}”?',
     message: "Its audio, transcript and highlights will be deleted. This can't be undone.",
@@ -84,8 +84,8 @@ export const recordings = {
     renameLabel: 'Rename {{title}}',
     bookmark: 'Bookmark',
     bookmarkAdded: 'Bookmark added',
-    bookmarkCount_one: '{{count}} bookmark',
-    bookmarkCount_other: '{{count}} bookmarks',
+    bookmarkCount_one: '{{count, number}} bookmark',
+    bookmarkCount_other: '{{count, number}} bookmarks',
     stop: 'Stop',
     pause: 'Pause',
     resume: 'Resume',
@@ -106,8 +106,8 @@ export const recordings = {
     },
     lowStorage: {
       title: 'Storage is almost full',
-      message_one: 'The recording will stop and be saved in about {{count}} minute.',
-      message_other: 'The recording will stop and be saved in about {{count}} minutes.',
+      message_one: 'The recording will stop and be saved in about {{count, number}} minute.',
+      message_other: 'The recording will stop and be saved in about {{count, number}} minutes.',
     },
     pastFreeLimit: {
       title: 'Past {{minutes}} minutes',

@@ -25,7 +25,7 @@ export const settings = {
     title: 'Erase everything',
     question: 'Erase everything?',
     message:
-      'All sources, recordings, chats and translations on this phone will be deleted. This cannot be undone. Pro, your settings and the models stay.',
+      "All sources, recordings, chats and translations on this phone will be deleted. This can't be undone. Pro, your settings and the models stay.",
     backUpFirst: 'Back up first',
     done: 'Everything was erased.',
   },
@@ -76,7 +76,7 @@ export const settings = {
     },
     backups: {
       title: 'No cloud copy',
-      text: 'Your library is left out of the phone’s cloud backup. If you lose the phone or delete the app, only your own backup file brings it back.',
+      text: "Your library is left out of the phone's cloud backup. If you lose the phone or delete the app, only your own backup file brings it back.",
     },
   },
   licences: 'Licences',

@@ -12,7 +12,7 @@ export function formatLocation(t: TFunction, { pageNumber, startMs }: Location):
 }
 
 export function formatCitation(t: TFunction, citation: Citation): string {
-  if (!citation.source) return t('chat.citation.deleted');
+  if (!citation.source) return t('chat.scope.deletedSource');
   const { title } = citation.source;
   const location = formatLocation(t, citation);
   return location === null ? title : t('chat.citation.titleWithLocation', { title, location });

@@ -63,7 +63,7 @@ export function SourceSheets({ source, openSheet, onOpenSheet }: SourceSheetsPro
         visible={openSheet === 'rename'}
         onClose={closeSheet}
         title={t('knowledge.detail.renameTitle')}
-        label={t('knowledge.editor.title')}
+        label={t('common.title')}
         initialValue={source.title}
         inputProps={{ maxLength: MAX_TITLE_LENGTH }}
         submitLabel={t('common.save')}

@@ -81,8 +81,8 @@ export function TextEditor({ heading, ...options }: TextEditorOptions & { headin
       )}
       <TextInput
         variant="title"
-        label={t('knowledge.editor.title')}
-        placeholder={t('knowledge.editor.title')}
+        label={t('common.title')}
+        placeholder={t('common.title')}
         value={draft.title}
         maxLength={MAX_TITLE_LENGTH}
         readOnly={save.isPending}

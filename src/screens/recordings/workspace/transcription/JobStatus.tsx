@@ -63,8 +63,8 @@ export function JobStatus({ recordingId, durationMs, job }: JobStatusProps) {
         <ProgressCard
           title={
             progress
-              ? t('workspace.job.running', { percent: formatPercent(progress.fraction) })
-              : t('workspace.job.queued')
+              ? t('recordings.status.runningPercent', { percent: formatPercent(progress.fraction) })
+              : t('recordings.status.queued')
           }
           detail={timeLeft}
           progress={progress?.fraction ?? job.resumeOffsetMs / durationMs}

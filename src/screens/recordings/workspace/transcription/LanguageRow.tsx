@@ -52,8 +52,8 @@ export function LanguageRow({
         selectedValue={language}
         onSelect={onChange}
         search={{
-          label: t('workspace.transcribe.searchLanguages'),
-          emptyMessage: t('workspace.transcribe.noLanguageFound'),
+          label: t('common.searchLanguages'),
+          emptyMessage: t('common.noLanguageFound'),
         }}
       />
     </>

@@ -8,6 +8,7 @@ import { FlatList } from 'react-native';
 import { useCategories } from '../state/queries/knowledge';
 import { useCategoryName } from '../state/useCategoryName';
 import { Button } from '../ui/Button';
+import { renderContentScrollView } from '../ui/ContentScrollView';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
 import { SheetRow } from '../ui/SheetRow';
@@ -53,6 +54,7 @@ export function CategoryPicker({ onSelect, selectedCategoryId, title, ...sheetPr
           aria-label={sheetTitle}
           data={categories}
           alwaysBounceVertical={false}
+          renderScrollComponent={renderContentScrollView}
           renderItem={({ item: category }) => {
             const isSelected = category.id === selectedCategoryId;
             return (

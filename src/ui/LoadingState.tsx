@@ -10,16 +10,11 @@ const TEXT_LINE_WIDTHS = ['45%', '100%', '94%', '98%', '88%', '62%'] as const;
 
 type LoadingStateProps = { variant?: 'list' | 'text'; label?: string; style?: StyleProp<ViewStyle> };
 
-/** Skeleton rows or text lines, with 16 points of padding. */
+/** Skeleton rows or text lines, in the gutters of the content that replaces them. */
 export function LoadingState({ variant = 'list', label, style }: LoadingStateProps) {
   const labels = useUiLabels();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label ?? labels.loading}
-      style={[styles.container, style]}
-    >
+    <View accessible role="progressbar" aria-label={label ?? labels.loading} style={[styles[variant], style]}>
       {variant === 'text' ? (
         TEXT_LINE_WIDTHS.map((width) => <Skeleton key={width} width={width} />)
       ) : (
@@ -42,7 +37,8 @@ export function LoadingState({ variant = 'list', label, style }: LoadingStatePro
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md, padding: spacing.lg },
+  list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  text: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -1,12 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { useUiLabels } from './labels';
+import { IsHeadingHiddenContext } from './scrollContexts';
 import { Text } from './Text';
 import { spacing } from './tokens';
+
+// The title shares one line with the buttons.
+const MAX_TITLE_SCALE = 1.3;
 
 type NavigationHeaderProps = {
   onBack: () => void;
@@ -15,6 +19,8 @@ type NavigationHeaderProps = {
   /** Overrides the leading button's accessible name. */
   leadingLabel?: string;
   title?: string;
+  /** Repeats the content's own heading, once that has scrolled out of view. */
+  scrolledTitle?: string;
   /** Plain IconButtons, or a plain Button. */
   actions?: ReactNode;
 };
@@ -24,10 +30,13 @@ export function NavigationHeader({
   leading = 'back',
   leadingLabel,
   title,
+  scrolledTitle,
   actions,
 }: NavigationHeaderProps) {
   const labels = useUiLabels();
   const label = leadingLabel ?? (leading === 'back' ? labels.back : labels.close);
+  const isHeadingHidden = use(IsHeadingHiddenContext);
+  const visibleTitle = title ?? (isHeadingHidden ? scrolledTitle : undefined);
 
   return (
     <View style={styles.header}>
@@ -42,9 +51,9 @@ export function NavigationHeader({
         />
       )}
       <View style={styles.title}>
-        {title ? (
-          <Text heading variant="headline" numberOfLines={1}>
-            {title}
+        {visibleTitle ? (
+          <Text heading variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+            {visibleTitle}
           </Text>
         ) : null}
       </View>

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     marginLeft: -spacing.xs,
     marginTop: -spacing.xs,
-    marginBottom: -spacing.md,
+    marginBottom: -spacing.sm,
   },
   dismiss: { margin: -spacing.md, marginLeft: -spacing.sm },
 });

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { renderContentScrollView } from './ContentScrollView';
 import { Icon } from './Icon';
 import { SearchField } from './SearchField';
 import { Sheet, type SheetProps } from './Sheet';
@@ -67,6 +68,7 @@ export function OptionSheet<Value extends string | number>({
         role="radiogroup"
         aria-label={sheetProps.title}
         data={matchingOptions}
+        renderScrollComponent={renderContentScrollView}
         keyExtractor={(option) => String(option.value)}
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"

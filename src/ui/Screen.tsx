@@ -1,11 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ContentScrollView } from './ContentScrollView';
+import { IsHeadingHiddenContext, ScrollContainerContext } from './scrollContexts';
 import { useTheme } from './theme';
 import { MAX_CONTENT_WIDTH, spacing } from './tokens';
 
@@ -18,6 +16,8 @@ type ScreenProps = {
   background?: 'background' | 'surface';
   /** Scrolls the content, with 16 points of side padding. Without it the content has no padding. */
   scroll?: boolean;
+  /** The content brings its own ContentScrollView, which extends under the home indicator. */
+  list?: boolean;
   /** False on tab screens, and where the screen's own bottom bar extends under the home indicator. */
   bottomInset?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -30,67 +30,48 @@ export function Screen({
   footer,
   background = 'background',
   scroll,
+  list,
   bottomInset = true,
   contentStyle,
   children,
 }: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
-  const [screenHeight, setScreenHeight] = useState(frame.height);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
 
-  const backgroundColor = background === 'surface' ? colors.readingBackground : colors.background;
-  const paddingBottom = bottomInset ? insets.bottom : 0;
+  const hasFooter = Boolean(footer);
+  const insetHeight = bottomInset ? insets.bottom : 0;
+  const contentInset = (scroll || list) && !hasFooter ? insetHeight : 0;
+  const scrollContainer = useMemo(
+    () => ({ bottomInset: contentInset, hasFooter, onHeadingHiddenChange: setIsHeadingHidden }),
+    [contentInset, hasFooter],
+  );
   const rootStyle = {
-    backgroundColor,
+    backgroundColor: background === 'surface' ? colors.readingBackground : colors.background,
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom,
+    paddingBottom: insetHeight - contentInset,
   };
 
-  if (!scroll) {
-    return (
-      <View style={[styles.root, rootStyle]}>
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.column}>
-          {header}
-          <View style={[styles.root, contentStyle]}>{children}</View>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </KeyboardAvoidingView>
-      </View>
-    );
-  }
-
-  // The keyboard covers the home indicator or the tab bar, so the footer moves up by that much less.
-  const heightBelowFooter = bottomInset ? insets.bottom : frame.height - screenHeight;
-
   return (
-    <View
-      style={[styles.root, rootStyle]}
-      onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
-    >
-      <View style={styles.column}>
-        {header}
-        <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
-          keyboardShouldPersistTaps="handled"
-          style={styles.root}
-          contentContainerStyle={[styles.scrollContent, contentStyle]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-        {footer ? (
-          <KeyboardStickyView offset={{ opened: heightBelowFooter }}>
-            <View
-              style={[styles.footer, { backgroundColor }]}
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    <View style={[styles.root, rootStyle]}>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.column}>
+        <IsHeadingHiddenContext value={isHeadingHidden}>{header}</IsHeadingHiddenContext>
+        <ScrollContainerContext value={scrollContainer}>
+          {scroll ? (
+            <ContentScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.scrollContent, contentStyle]}
             >
-              {footer}
-            </View>
-          </KeyboardStickyView>
-        ) : null}
-      </View>
+              {children}
+            </ContentScrollView>
+          ) : (
+            <View style={[styles.root, contentStyle]}>{children}</View>
+          )}
+        </ScrollContainerContext>
+        {hasFooter && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
     </View>
   );
 }
@@ -99,10 +80,5 @@ const styles = StyleSheet.create({
   root: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   scrollContent: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

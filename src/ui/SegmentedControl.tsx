@@ -4,6 +4,9 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radii, shadows, spacing } from './tokens';
 
+// Up to three labels share the width.
+const MAX_LABEL_SCALE = 1.4;
+
 type SegmentedControlProps<Value> = {
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -42,6 +45,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="secondary"
                 weight="semibold"
                 align="center"
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
                 color={isSelected ? 'text' : 'secondaryText'}
               >
                 {option.label}

@@ -1,10 +1,12 @@
 import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ContentScrollView } from './ContentScrollView';
 import { IsCoveredContext } from './coveredContext';
 import { useUiLabels } from './labels';
+import { ScrollContainerContext } from './scrollContexts';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -21,7 +23,7 @@ export type SheetProps = {
   message?: string;
   /** False disables the backdrop, the drag and Android's back button. */
   dismissible?: boolean;
-  /** False when `children` is its own list; the content then has no padding. */
+  /** False when `children` brings its own ContentScrollView; the content then has no padding. */
   scroll?: boolean;
   /** Pinned below the content. */
   footer?: ReactNode;
@@ -48,6 +50,8 @@ export function Sheet(props: SheetProps) {
   const [lastVisibleProps, setLastVisibleProps] = useState(props);
   if (visible && lastVisibleProps !== props) setLastVisibleProps(props);
   const { title, message, footer, children } = lastVisibleProps;
+  const bottomInset = insets.bottom + spacing.md;
+  const scrollContainer = { bottomInset: footer ? 0 : bottomInset, hasFooter: Boolean(footer) };
 
   function requestDismissal(): void {
     if (dismissible) onClose();
@@ -88,22 +92,24 @@ export function Sheet(props: SheetProps) {
             style={[styles.backdrop, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
           />
           <SheetPanel visible={visible} onDismiss={requestDismissal} header={header}>
-            {scroll ? (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {description}
-                {children}
-              </ScrollView>
-            ) : (
-              <>
-                {description}
-                {children}
-              </>
-            )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            <ScrollContainerContext value={scrollContainer}>
+              {scroll ? (
+                <ContentScrollView
+                  alwaysBounceVertical={false}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
+                  {description}
+                  {children}
+                </ContentScrollView>
+              ) : (
+                <>
+                  {description}
+                  {children}
+                </>
+              )}
+            </ScrollContainerContext>
+            {footer ? <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View> : null}
           </SheetPanel>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from './theme';
 import { MAX_CONTENT_WIDTH, radii, spacing } from './tokens';
@@ -17,7 +16,6 @@ type SheetPanelProps = { visible: boolean; onDismiss: () => void; header: ReactN
 /** The sliding surface of a Sheet. Dragging its handle or header down calls `onDismiss`. */
 export function SheetPanel({ visible, onDismiss, header, children }: SheetPanelProps) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -39,11 +37,7 @@ export function SheetPanel({ visible, onDismiss, header, children }: SheetPanelP
   return (
     <Animated.View
       onAccessibilityEscape={onDismiss}
-      style={[
-        styles.panel,
-        { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.md },
-        slideStyle,
-      ]}
+      style={[styles.panel, { backgroundColor: colors.surface }, slideStyle]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>

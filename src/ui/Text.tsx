@@ -1,5 +1,10 @@
 import type { Ref } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  PixelRatio,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { fontFamilies } from './fonts';
 import { useTheme } from './theme';
 import { typography, type ColorName, type FontWeight, type TextVariant } from './tokens';
@@ -24,6 +29,12 @@ export function getTextStyle(variant: TextVariant, weight?: FontWeight): TextSty
   return { ...metrics, fontFamily: fontFamilies[weight ?? defaultWeight] };
 }
 
+/** Larger text gets more lines, so that it is truncated at about the same word. One line stays one line. */
+function scaleLineCount(lineCount: number | undefined, variant: TextVariant): number | undefined {
+  if (lineCount === undefined || lineCount === 1 || variant in maxFontScales) return lineCount;
+  return Math.max(lineCount, Math.round(lineCount * PixelRatio.getFontScale()));
+}
+
 /** A nested Text does not inherit `variant` or `color`: pass them again. */
 export function Text({
   variant = 'body',
@@ -32,6 +43,7 @@ export function Text({
   align,
   tabular,
   heading,
+  numberOfLines,
   style,
   ...props
 }: TextProps) {
@@ -40,6 +52,7 @@ export function Text({
     <NativeText
       role={heading ? 'heading' : undefined}
       maxFontSizeMultiplier={maxFontScales[variant]}
+      numberOfLines={scaleLineCount(numberOfLines, variant)}
       {...props}
       style={[
         getTextStyle(variant, weight),

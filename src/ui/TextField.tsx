@@ -21,7 +21,7 @@ export function TextField({ error, hint, style, onFocus, onBlur, ...props }: Tex
 
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="secondary" weight="semibold" color="secondaryText" style={styles.text}>
+      <Text aria-hidden variant="secondary" weight="semibold" color="secondaryText">
         {props.label}
       </Text>
       <TextInput
@@ -47,7 +47,6 @@ export function TextField({ error, hint, style, onFocus, onBlur, ...props }: Tex
           role={error ? 'alert' : undefined}
           variant="secondary"
           color={error ? 'danger' : 'secondaryText'}
-          style={styles.text}
         >
           {description}
         </Text>
@@ -58,7 +57,6 @@ export function TextField({ error, hint, style, onFocus, onBlur, ...props }: Tex
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  text: { paddingHorizontal: spacing.xs },
   input: {
     minHeight: 52,
     paddingHorizontal: spacing.lg,

@@ -76,7 +76,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
@@ -86,5 +85,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   inert: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
 });

@@ -2,7 +2,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import ListCollapse from 'lucide-react-native/icons/list-collapse';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LoadErrorState } from '../../components/LoadErrorState';
 import { ModelSetupPrompt } from '../../components/ModelSetupPrompt';
@@ -12,11 +12,13 @@ import { useNewestSource } from '../../state/queries/chat';
 import { useAppNavigation } from '../../state/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { ContentScrollView } from '../../ui/ContentScrollView';
 import { EmptyState } from '../../ui/EmptyState';
 import { Icon } from '../../ui/Icon';
 import { LoadingState } from '../../ui/LoadingState';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
+import { CategoryScopeChips } from './CategoryScopeChips';
 import type { QuestionActions } from './useQuestionActions';
 import { useScopeLabel } from './useScopeLabel';
 
@@ -59,7 +61,11 @@ function SuggestionList({ source, scope, onAsk }: SuggestionsProps & { source: S
   );
 }
 
-export function NewThreadSuggestions({ scope, onAsk }: SuggestionsProps) {
+export function NewThreadSuggestions({
+  scope,
+  onAsk,
+  onSelectScope,
+}: SuggestionsProps & { onSelectScope: (scope: SearchScope) => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { label } = useScopeLabel(scope);
@@ -68,7 +74,7 @@ export function NewThreadSuggestions({ scope, onAsk }: SuggestionsProps) {
   if (source === undefined) return <LoadingState variant="text" />;
 
   return (
-    <ScrollView
+    <ContentScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
@@ -84,6 +90,7 @@ export function NewThreadSuggestions({ scope, onAsk }: SuggestionsProps) {
                 : t('chat.start.scopedMessage', { scope: label })
             }
           />
+          {scope.kind === 'all' && <CategoryScopeChips onSelect={onSelectScope} />}
           <SuggestionList source={source} scope={scope} onAsk={onAsk} />
         </>
       ) : (
@@ -101,7 +108,7 @@ export function NewThreadSuggestions({ scope, onAsk }: SuggestionsProps) {
         />
       )}
       <ModelSetupPrompt set="language" style={styles.modelPrompt} />
-    </ScrollView>
+    </ContentScrollView>
   );
 }
 

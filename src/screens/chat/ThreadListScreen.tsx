@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LoadErrorState } from '../../components/LoadErrorState';
 import { ModelSetupPrompt } from '../../components/ModelSetupPrompt';
@@ -11,6 +11,7 @@ import { SOURCE_KIND_TILES } from '../../components/SourceKindTile';
 import { useThreads } from '../../state/queries/chat';
 import { useAppNavigation } from '../../state/routes';
 import { Button } from '../../ui/Button';
+import { ContentScrollView, renderContentScrollView } from '../../ui/ContentScrollView';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { LargeTitleHeader } from '../../ui/LargeTitleHeader';
@@ -33,22 +34,25 @@ export function ThreadListScreen() {
     if (!threads) return <LoadingState />;
     if (threads.length === 0) {
       return (
-        <ScrollView contentContainerStyle={styles.empty}>
+        <ContentScrollView contentContainerStyle={styles.empty}>
           <EmptyState
             tiles={[SOURCE_KIND_TILES.pdf, { icon: MessageCircle }, SOURCE_KIND_TILES.note]}
             title={t('chat.empty.title')}
             message={t('chat.empty.message')}
             actions={<Button label={t('chat.empty.action')} icon={SquarePen} onPress={startThread} />}
           />
-        </ScrollView>
+          <ModelSetupPrompt set="language" style={styles.modelPrompt} />
+        </ContentScrollView>
       );
     }
     return (
       <FlashList
         data={threads}
+        renderScrollComponent={renderContentScrollView}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
+        ListHeaderComponent={<ModelSetupPrompt set="language" style={styles.listPrompt} />}
         onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
         renderItem={({ item, index }) => (
           <ThreadRow
@@ -76,16 +80,15 @@ export function ThreadListScreen() {
   );
   return (
     <Screen bottomInset={false} header={<LargeTitleHeader title={t('chat.title')} actions={actions} />}>
-      <View style={styles.content}>{renderContent()}</View>
-      <ModelSetupPrompt set="language" style={styles.modelPrompt} />
+      {renderContent()}
       {threadSheets}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
   empty: { flexGrow: 1 },
   list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
+  listPrompt: { marginBottom: spacing.md },
   modelPrompt: { margin: spacing.lg, marginTop: spacing.sm },
 });

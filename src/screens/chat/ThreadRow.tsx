@@ -32,7 +32,7 @@ export function ThreadRow({ thread, onOpenMenu, onDelete, ...position }: ThreadR
         {...position}
         title={thread.title}
         subtitle={
-          <Text variant="secondary" color="secondaryText" numberOfLines={1}>
+          <Text variant="secondary" color="secondaryText" numberOfLines={2}>
             {t('chat.thread.subtitle', { scope: label, day: formatDay(thread.updatedAt) })}
           </Text>
         }

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { ModelSetupPrompt } from '../../components/ModelSetupPrompt';
 import type { Turn } from '../../core/chat/Turn';
 import type { SearchScope } from '../../core/search/SearchScope';
+import { renderContentScrollView } from '../../ui/ContentScrollView';
 import { spacing } from '../../ui/tokens';
 import { LastQuestionNotice } from './LastQuestionNotice';
 import { TurnView } from './TurnView';
@@ -29,6 +30,7 @@ export function TurnList({ turns, scope, actions, onLoadOlder }: TurnListProps) 
       ref={listRef}
       inverted
       data={turns}
+      renderScrollComponent={renderContentScrollView}
       keyExtractor={({ answerId }) => answerId}
       initialNumToRender={4}
       windowSize={9}

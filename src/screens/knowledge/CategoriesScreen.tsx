@@ -15,6 +15,7 @@ import { useAction } from '../../state/useAction';
 import { ActionSheet } from '../../ui/ActionSheet';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { renderContentScrollView } from '../../ui/ContentScrollView';
 import { LoadingState } from '../../ui/LoadingState';
 import { NavigationHeader } from '../../ui/NavigationHeader';
 import { getRowPosition } from '../../ui/rowPosition';
@@ -60,6 +61,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
         <FlatList
           data={categories}
           contentContainerStyle={styles.content}
+          renderScrollComponent={renderContentScrollView}
           renderItem={({ item, index }) => (
             <CategoryRow
               {...getRowPosition(index, categories.length)}

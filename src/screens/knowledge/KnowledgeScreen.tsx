@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SettingsButton } from '../../components/SettingsButton';
-import { useCategories } from '../../state/queries/knowledge';
+import { useCategories, useSourceSearch } from '../../state/queries/knowledge';
+import { useServices } from '../../state/services';
 import { IconButton } from '../../ui/IconButton';
 import { LargeTitleHeader } from '../../ui/LargeTitleHeader';
 import { Screen } from '../../ui/Screen';
@@ -20,10 +21,22 @@ import { useSourceSelection } from './list/useSourceSelection';
 
 export function KnowledgeScreen() {
   const { t } = useTranslation();
+  const { knowledge } = useServices();
   const selection = useSourceSelection();
   const [query, setQuery] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const sourceCount = useCategories().data?.reduce((sum, category) => sum + category.sourceCount, 0) ?? 0;
+  const isSearching = sourceCount > 0 && query.trim() !== '';
+  const { data: results = [] } = useSourceSearch(query.trim());
+
+  async function listSourceIds(): Promise<string[]> {
+    return isSearching ? results.map(({ source }) => source.id) : knowledge.listSourceIds({ kind: 'all' });
+  }
+
+  function changeQuery(text: string): void {
+    selection.stopSelecting();
+    setQuery(text);
+  }
 
   function openAddSheet(): void {
     setQuery('');
@@ -32,7 +45,7 @@ export function KnowledgeScreen() {
 
   const header = selection.isSelecting ? (
     <View style={styles.selectionHeader}>
-      <SelectionHeader selection={selection} />
+      <SelectionHeader selection={selection} listSourceIds={listSourceIds} />
     </View>
   ) : (
     <LargeTitleHeader
@@ -57,13 +70,13 @@ export function KnowledgeScreen() {
           label={t('knowledge.search.label')}
           placeholder={t('knowledge.search.placeholder', { count: sourceCount })}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
           onFocus={selection.stopSelecting}
           style={styles.search}
         />
       )}
-      {sourceCount > 0 && query.trim() !== '' ? (
-        <SearchResults query={query.trim()} onClear={() => setQuery('')} />
+      {isSearching ? (
+        <SearchResults query={query.trim()} selection={selection} onClear={() => changeQuery('')} />
       ) : (
         <SourceList
           filter={{ kind: 'all' }}
@@ -80,5 +93,5 @@ export function KnowledgeScreen() {
 const styles = StyleSheet.create({
   // As high as the large title, so that the rows stay under the finger that started the selection.
   selectionHeader: { minHeight: 60, justifyContent: 'center' },
-  search: { marginHorizontal: spacing.xl, marginBottom: spacing.sm },
+  search: { marginHorizontal: spacing.xl, marginTop: spacing.xs, marginBottom: spacing.sm },
 });

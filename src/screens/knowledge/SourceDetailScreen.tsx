@@ -10,6 +10,7 @@ import { useSource } from '../../state/queries/knowledge';
 import { useAppNavigation, type RootRoutes, type ScreenProps } from '../../state/routes';
 import { useServices } from '../../state/services';
 import { useAction, useShowFailure } from '../../state/useAction';
+import { useBackButton } from '../../state/useBackButton';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { NavigationHeader } from '../../ui/NavigationHeader';
@@ -39,14 +40,14 @@ function SourceDetail({ source, params }: { source: Source; params: RootRoutes['
     else navigation.navigate('NoteEditor', { sourceId });
   });
   const contentProps = { source, markedRange, onOpenSheet: setOpenSheet, onEditText: editText.run };
+  const closeImage = () => setIsImageEnlarged(false);
+  useBackButton(isImageEnlarged ? closeImage : undefined);
 
   if (isImageEnlarged && filePath) {
     return (
       <Screen
         background="surface"
-        header={
-          <NavigationHeader leading="close" title={source.title} onBack={() => setIsImageEnlarged(false)} />
-        }
+        header={<NavigationHeader leading="close" title={source.title} onBack={closeImage} />}
       >
         <ZoomableImage filePath={filePath} label={source.title} />
       </Screen>
@@ -55,9 +56,11 @@ function SourceDetail({ source, params }: { source: Source; params: RootRoutes['
 
   return (
     <Screen
+      list
       background="surface"
       header={
         <NavigationHeader
+          scrolledTitle={source.title}
           title={source.kind === 'pdf' || markedRange ? source.title : undefined}
           onBack={navigation.goBack}
           actions={

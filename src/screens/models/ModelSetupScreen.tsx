@@ -56,7 +56,7 @@ export function ModelSetupScreen({ navigation, route }: ScreenProps<'ModelSetup'
   return (
     <Screen
       scroll
-      header={<NavigationHeader onBack={navigation.goBack} />}
+      header={<NavigationHeader scrolledTitle={t('models.setUp')} onBack={navigation.goBack} />}
       footer={
         <ModelSetupButton
           setIds={targetSetIds}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '../../state/routes';
+import { renderContentScrollView } from '../../ui/ContentScrollView';
 import { ListRow } from '../../ui/ListRow';
 import { NavigationHeader } from '../../ui/NavigationHeader';
 import { getRowPosition } from '../../ui/rowPosition';
@@ -20,9 +21,13 @@ export function LicencesScreen({ navigation }: ScreenProps<'Licences'>) {
   const [selected, setSelected] = useState<Component | null>(null);
 
   return (
-    <Screen header={<NavigationHeader title={t('settings.licences')} onBack={() => navigation.goBack()} />}>
+    <Screen
+      list
+      header={<NavigationHeader title={t('settings.licences')} onBack={() => navigation.goBack()} />}
+    >
       <FlashList
         data={licences.components}
+        renderScrollComponent={renderContentScrollView}
         keyExtractor={({ name }) => name}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (
@@ -47,4 +52,6 @@ export function LicencesScreen({ navigation }: ScreenProps<'Licences'>) {
   );
 }
 
-const styles = StyleSheet.create({ list: { padding: spacing.lg } });
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+});

@@ -17,7 +17,11 @@ interface SettingsPageProps {
 export function SettingsPage({ title, intro, footer, children }: SettingsPageProps) {
   const navigation = useAppNavigation();
   return (
-    <Screen scroll header={<NavigationHeader onBack={() => navigation.goBack()} />} footer={footer}>
+    <Screen
+      scroll
+      header={<NavigationHeader scrolledTitle={title} onBack={() => navigation.goBack()} />}
+      footer={footer}
+    >
       <View style={styles.heading}>
         <Text heading variant="largeTitle">
           {title}

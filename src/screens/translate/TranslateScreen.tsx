@@ -2,12 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SettingsButton } from '../../components/SettingsButton';
 import type { TranslationMode } from '../../core/translation/Translation';
 import { useAppNavigation } from '../../state/routes';
 import { useServices } from '../../state/services';
+import { ContentScrollView } from '../../ui/ContentScrollView';
 import { IconButton } from '../../ui/IconButton';
 import { LargeTitleHeader } from '../../ui/LargeTitleHeader';
 import { Screen } from '../../ui/Screen';
@@ -71,7 +72,7 @@ export function TranslateScreen() {
         </>
       }
     >
-      <ScrollView
+      <ContentScrollView
         ref={scrollRef}
         stickyHeaderIndices={isShortScreen ? [] : [0]}
         keyboardShouldPersistTaps="handled"
@@ -96,7 +97,7 @@ export function TranslateScreen() {
             <TextPanel textMode={textMode} />
           )}
         </View>
-      </ScrollView>
+      </ContentScrollView>
     </Screen>
   );
 }

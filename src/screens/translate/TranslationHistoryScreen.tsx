@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LoadErrorState } from '../../components/LoadErrorState';
 import { useTranslationHistory } from '../../state/queries/translate';
@@ -11,6 +11,7 @@ import { useServices } from '../../state/services';
 import { useAction } from '../../state/useAction';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { ContentScrollView, renderContentScrollView } from '../../ui/ContentScrollView';
 import { EmptyState } from '../../ui/EmptyState';
 import { LoadingState } from '../../ui/LoadingState';
 import { NavigationHeader } from '../../ui/NavigationHeader';
@@ -36,7 +37,7 @@ export function TranslationHistoryScreen() {
     if (!translations) return <LoadingState />;
     if (translations.length === 0) {
       return (
-        <ScrollView contentContainerStyle={styles.empty}>
+        <ContentScrollView contentContainerStyle={styles.empty}>
           <EmptyState
             icon={History}
             title={t('translate.history.emptyTitle')}
@@ -45,12 +46,13 @@ export function TranslationHistoryScreen() {
               <Button label={t('translate.history.emptyAction')} onPress={() => navigation.goBack()} />
             }
           />
-        </ScrollView>
+        </ContentScrollView>
       );
     }
     return (
       <FlashList
         data={translations}
+        renderScrollComponent={renderContentScrollView}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HistoryCard translation={item} onDelete={() => setIdToDelete(item.id)} />}
         onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
@@ -70,6 +72,7 @@ export function TranslationHistoryScreen() {
 
   return (
     <Screen
+      list
       header={
         <NavigationHeader
           title={t('translate.history.title')}

@@ -57,10 +57,14 @@ export function CitationList({ citations, isNumbered }: CitationListProps) {
           size="compact"
           label={t('chat.citation.showAll', { total: citations.length })}
           onPress={() => setIsExpanded(true)}
+          style={styles.showAll}
         />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  showAll: { marginLeft: -spacing.xs, marginVertical: -spacing.xs },
+});

@@ -37,7 +37,7 @@ export function PassageCard(props: PassageCardProps) {
           variant="secondary"
           weight="semibold"
           color={excerpt ? 'text' : 'secondaryText'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.title}
         >
           {title}

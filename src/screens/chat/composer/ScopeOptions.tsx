@@ -11,6 +11,7 @@ import { isSameScope } from '../../../core/chat/threadStore';
 import type { SearchScope } from '../../../core/search/SearchScope';
 import { useCategories, useSources, useSourceSearch } from '../../../state/queries/knowledge';
 import { useCategoryName } from '../../../state/useCategoryName';
+import { renderContentScrollView } from '../../../ui/ContentScrollView';
 import { Icon } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
 import { SearchField } from '../../../ui/SearchField';
@@ -106,6 +107,7 @@ export function ScopeOptions(props: ScopeOptionsProps) {
         role="radiogroup"
         aria-label={t('chat.scope.title')}
         data={sources}
+        renderScrollComponent={renderContentScrollView}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         style={styles.list}

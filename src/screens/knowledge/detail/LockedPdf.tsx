@@ -1,12 +1,13 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Source } from '../../../core/knowledge/sourceQueries';
 import { useServices } from '../../../state/services';
 import { useAction } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
+import { ContentScrollView } from '../../../ui/ContentScrollView';
 import { EmptyState } from '../../../ui/EmptyState';
 import { PdfPasswordSheet } from '../PdfPasswordSheet';
 
@@ -25,7 +26,7 @@ export function LockedPdf({ source, onUnlock }: { source: Source; onUnlock: (pas
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ContentScrollView contentContainerStyle={styles.content}>
         <EmptyState
           icon={Lock}
           tone="info"
@@ -35,7 +36,7 @@ export function LockedPdf({ source, onUnlock }: { source: Source; onUnlock: (pas
             <Button variant="soft" label={t('knowledge.password.enter')} onPress={() => setIsAsking(true)} />
           }
         />
-      </ScrollView>
+      </ContentScrollView>
       <PdfPasswordSheet
         visible={isAsking}
         documentName={source.title}

@@ -1,10 +1,11 @@
 import Network from 'lucide-react-native/icons/network';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Source } from '../../../core/knowledge/sourceQueries';
 import type { TextRange } from '../../../core/text/TextRange';
+import { ContentScrollView } from '../../../ui/ContentScrollView';
 import { EmptyState } from '../../../ui/EmptyState';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/tokens';
@@ -74,7 +75,7 @@ export function PdfSourceContent({
         />
       )}
       {tab === 'related' && (
-        <ScrollView contentContainerStyle={styles.related}>
+        <ContentScrollView contentContainerStyle={styles.related}>
           <RelatedSources
             sourceId={source.id}
             emptyState={
@@ -86,7 +87,7 @@ export function PdfSourceContent({
               />
             }
           />
-        </ScrollView>
+        </ContentScrollView>
       )}
     </>
   );

@@ -56,12 +56,18 @@ export function TextBlockView({
   onLinkPress,
 }: TextBlockViewProps) {
   const headingMarkLength = /^#{1,6} +(?=\S)/.exec(block.text)?.[0].length ?? 0;
-  const variant = headingMarkLength > 0 ? 'headline' : 'reading';
+  const isHeading = headingMarkLength > 0;
+  const variant = isHeading ? 'headline' : 'reading';
 
   return (
-    <View style={[block.isAfterBlankLine && styles.paragraphGap, isPdfText && styles.pdfLineGap]}>
+    <View
+      style={[
+        block.isAfterBlankLine && (isHeading ? styles.headingGap : styles.paragraphGap),
+        isPdfText && styles.pdfLineGap,
+      ]}
+    >
       <AnchorLabel block={block} recordingId={recordingId} />
-      <Text selectable variant={variant} heading={headingMarkLength > 0}>
+      <Text selectable variant={variant} heading={isHeading} style={isHeading && styles.heading}>
         {splitAtLinks(block.text.slice(headingMarkLength)).map(({ text, start, isLink }) => {
           const offset = block.offset + headingMarkLength + start;
           const isMarked =
@@ -92,6 +98,9 @@ export function TextBlockView({
 
 const styles = StyleSheet.create({
   paragraphGap: { paddingTop: spacing.lg },
+  // A heading sits closer to its own text than to the text before it.
+  headingGap: { paddingTop: spacing.xxl },
+  heading: { marginBottom: -spacing.xs },
   pdfLineGap: { paddingBottom: spacing.md },
   anchor: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   playButton: { alignSelf: 'flex-start', marginLeft: -spacing.xs, marginTop: -spacing.sm },

@@ -7,6 +7,7 @@ import type { Source } from '../../../core/knowledge/sourceQueries';
 import type { TextRange } from '../../../core/text/TextRange';
 import { useTextBlocks } from '../../../state/queries/knowledge';
 import { useOpenUrl } from '../../../state/useOpenUrl';
+import { renderContentScrollView } from '../../../ui/ContentScrollView';
 import { LoadingState } from '../../../ui/LoadingState';
 import { spacing } from '../../../ui/tokens';
 import { TextBlockView } from './TextBlockView';
@@ -36,6 +37,7 @@ export function TextReader({ source, markedRange, header, footer }: TextReaderPr
   return (
     <FlashList
       data={blocks}
+      renderScrollComponent={renderContentScrollView}
       keyExtractor={(block) => String(block.offset)}
       initialScrollIndex={markedIndex >= 0 ? markedIndex : undefined}
       ListHeaderComponent={header}

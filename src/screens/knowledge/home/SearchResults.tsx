@@ -5,14 +5,22 @@ import { FlatList, StyleSheet } from 'react-native';
 import { LoadErrorState } from '../../../components/LoadErrorState';
 import { SEARCH_RESULT_LIMIT, useSourceSearch } from '../../../state/queries/knowledge';
 import { Button } from '../../../ui/Button';
+import { renderContentScrollView } from '../../../ui/ContentScrollView';
 import { EmptyState } from '../../../ui/EmptyState';
 import { LoadingState } from '../../../ui/LoadingState';
 import { getRowPosition } from '../../../ui/rowPosition';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { spacing } from '../../../ui/tokens';
+import type { SourceSelection } from '../list/useSourceSelection';
 import { SearchResultRow } from './SearchResultRow';
 
-export function SearchResults({ query, onClear }: { query: string; onClear: () => void }) {
+interface SearchResultsProps {
+  query: string;
+  selection: SourceSelection;
+  onClear: () => void;
+}
+
+export function SearchResults({ query, selection, onClear }: SearchResultsProps) {
   const { t } = useTranslation();
   const { data: results, isError, refetch } = useSourceSearch(query);
   if (isError) return <LoadErrorState onRetry={refetch} />;
@@ -23,15 +31,19 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
     count < SEARCH_RESULT_LIMIT
       ? t('knowledge.search.resultCount', { count })
       : t('knowledge.search.results');
+  const selectAction = selection.isSelecting
+    ? undefined
+    : { label: t('knowledge.list.select'), onPress: selection.startSelecting };
 
   return (
     <FlatList
       data={results}
+      renderScrollComponent={renderContentScrollView}
       keyExtractor={({ source }) => source.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={count > 0 ? <SectionHeader title={heading} /> : null}
+      ListHeaderComponent={count > 0 ? <SectionHeader title={heading} action={selectAction} /> : null}
       ListEmptyComponent={
         <EmptyState
           icon={SearchX}
@@ -42,7 +54,7 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
         />
       }
       renderItem={({ item, index }) => (
-        <SearchResultRow {...item} {...getRowPosition(index, count)} query={query} />
+        <SearchResultRow {...item} {...getRowPosition(index, count)} query={query} selection={selection} />
       )}
     />
   );

@@ -7,13 +7,14 @@ import Images from 'lucide-react-native/icons/images';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CategoryPicker } from '../../../components/CategoryPicker';
 import { DEFAULT_CATEGORY_ID } from '../../../core/knowledge/categories';
 import { useCategories } from '../../../state/queries/knowledge';
 import { useAppNavigation } from '../../../state/routes';
 import { Chip } from '../../../ui/Chip';
+import { ContentScrollView } from '../../../ui/ContentScrollView';
 import { IconTile } from '../../../ui/IconTile';
 import { Sheet } from '../../../ui/Sheet';
 import { SheetRow } from '../../../ui/SheetRow';
@@ -41,6 +42,14 @@ export function AddSourceSheet({ visible, onVisibleChange, initialCategoryId }: 
   const { closeThenRun, runPendingAction } = useSheetAction(closeSheet);
   const openEditor = (kind: 'note' | 'text') => navigation.navigate('NoteEditor', { kind, categoryId });
 
+  /** A category that stayed chosen would receive the next, unrelated source. */
+  function addSource(run: () => void): void {
+    closeThenRun(() => {
+      run();
+      setChosenCategoryId(initialCategoryId);
+    });
+  }
+
   const actions = [
     { key: 'files', icon: FileText, tone: 'info', run: importFiles },
     { key: 'note', icon: NotebookPen, tone: 'warning', run: () => openEditor('note') },
@@ -58,7 +67,7 @@ export function AddSourceSheet({ visible, onVisibleChange, initialCategoryId }: 
         onClose={closeSheet}
         onClosed={runPendingAction}
       >
-        <ScrollView alwaysBounceVertical={false}>
+        <ContentScrollView alwaysBounceVertical={false}>
           <Chip
             variant="soft"
             icon={Folder}
@@ -73,10 +82,10 @@ export function AddSourceSheet({ visible, onVisibleChange, initialCategoryId }: 
               label={t(`knowledge.add.${key}`)}
               description={key === 'files' ? t('knowledge.add.filesDescription') : undefined}
               leading={<IconTile icon={icon} tone={tone} />}
-              onPress={() => closeThenRun(run)}
+              onPress={() => addSource(run)}
             />
           ))}
-        </ScrollView>
+        </ContentScrollView>
       </Sheet>
       <CategoryPicker
         visible={isChoosingCategory}

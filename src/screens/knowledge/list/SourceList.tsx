@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LoadErrorState } from '../../../components/LoadErrorState';
 import type { SourceFilter, SourceSummary } from '../../../core/knowledge/sourceQueries';
 import { useSources } from '../../../state/queries/knowledge';
 import { useAppNavigation } from '../../../state/routes';
+import { ContentScrollView, renderContentScrollView } from '../../../ui/ContentScrollView';
 import { LoadingState } from '../../../ui/LoadingState';
 import { getRowPosition } from '../../../ui/rowPosition';
 import { SwipeableRow } from '../../../ui/SwipeableRow';
@@ -33,7 +34,9 @@ export function SourceList({ filter, selection, header, emptyState }: SourceList
   if (!sources) return <LoadingState />;
   if (sources.length === 0) {
     return (
-      <ScrollView contentContainerStyle={[styles.content, styles.emptyContent]}>{emptyState}</ScrollView>
+      <ContentScrollView contentContainerStyle={[styles.content, styles.emptyContent]}>
+        {emptyState}
+      </ContentScrollView>
     );
   }
 
@@ -46,6 +49,7 @@ export function SourceList({ filter, selection, header, emptyState }: SourceList
     <>
       <FlashList
         data={sources}
+        renderScrollComponent={renderContentScrollView}
         keyExtractor={(source) => source.id}
         ListHeaderComponent={header}
         contentContainerStyle={styles.content}

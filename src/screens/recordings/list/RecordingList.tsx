@@ -7,7 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LoadErrorState } from '../../../components/LoadErrorState';
 import type { RecordingSummary } from '../../../core/recordings/listRecordings';
@@ -15,6 +15,7 @@ import { useRecordingPages } from '../../../state/queries/recordings';
 import { useServices } from '../../../state/services';
 import { useFormatters } from '../../../state/useFormatters';
 import { ActionSheet } from '../../../ui/ActionSheet';
+import { ContentScrollView, renderContentScrollView } from '../../../ui/ContentScrollView';
 import { EmptyState } from '../../../ui/EmptyState';
 import { LoadingState } from '../../../ui/LoadingState';
 import { SectionHeader } from '../../../ui/SectionHeader';
@@ -28,7 +29,7 @@ import { RecordingRow } from './RecordingRow';
 
 const EMPTY_STATE_TILES = [
   { icon: FileMusic, tone: 'info' },
-  { icon: Mic, tone: 'solid' },
+  { icon: Mic },
   { icon: Film, tone: 'violet' },
 ] as const;
 
@@ -36,7 +37,7 @@ function EmptyRecordingList() {
   const { t } = useTranslation();
   const hasImports = useAtomValue(useServices().recordings.importsAtom).length > 0;
   return (
-    <ScrollView contentContainerStyle={[styles.content, styles.emptyContent]}>
+    <ContentScrollView contentContainerStyle={[styles.content, styles.emptyContent]}>
       <ImportRows />
       {!hasImports && (
         <EmptyState
@@ -45,7 +46,7 @@ function EmptyRecordingList() {
           message={t('recordings.empty.message')}
         />
       )}
-    </ScrollView>
+    </ContentScrollView>
   );
 }
 
@@ -74,6 +75,7 @@ export function RecordingList() {
     <>
       <FlashList
         data={items}
+        renderScrollComponent={renderContentScrollView}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         renderItem={({ item }) =>

@@ -41,5 +41,5 @@ export function RecordingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  searchField: { marginHorizontal: spacing.xl, marginVertical: spacing.xs },
+  searchField: { marginHorizontal: spacing.xl, marginTop: spacing.xs, marginBottom: spacing.sm },
 });

@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LoadErrorState } from '../../../components/LoadErrorState';
 import { MAX_SEARCH_RESULT_COUNT } from '../../../core/recordings/search/searchRecordings';
 import { useRecordingSearch } from '../../../state/queries/recordings';
 import { Button } from '../../../ui/Button';
+import { ContentScrollView, renderContentScrollView } from '../../../ui/ContentScrollView';
 import { EmptyState } from '../../../ui/EmptyState';
 import { LoadingState } from '../../../ui/LoadingState';
 import { getRowPosition } from '../../../ui/rowPosition';
@@ -22,7 +23,7 @@ export function SearchResultList({ query, onClear }: { query: string; onClear: (
   if (!results) return <LoadingState style={styles.loading} />;
   if (results.length === 0) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+      <ContentScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
         <EmptyState
           icon={SearchX}
           tone="neutral"
@@ -30,7 +31,7 @@ export function SearchResultList({ query, onClear }: { query: string; onClear: (
           message={t('recordings.search.noResultsMessage')}
           actions={<Button label={t('recordings.search.clear')} variant="soft" onPress={onClear} />}
         />
-      </ScrollView>
+      </ContentScrollView>
     );
   }
 
@@ -40,6 +41,7 @@ export function SearchResultList({ query, onClear }: { query: string; onClear: (
   return (
     <FlashList
       data={results}
+      renderScrollComponent={renderContentScrollView}
       keyExtractor={(result) => result.recordingId}
       renderItem={({ item, index }) => (
         <SearchResultRow result={item} query={query} {...getRowPosition(index, count)} />

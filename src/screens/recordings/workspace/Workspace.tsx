@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WorkspaceContent } from '../../../state/queries/workspace';
 import type { RootRoutes } from '../../../state/routes';
+import { useBackButton } from '../../../state/useBackButton';
 import { Screen } from '../../../ui/Screen';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/tokens';
@@ -48,6 +49,13 @@ export function Workspace({
   const view = isFinished && !isFullHeight ? selectedView : 'transcript';
   const openFind = () => find.open(store.get(positionMsAtom));
   const showTranscript = () => setSelectedView('transcript');
+
+  function getBackAction() {
+    if (find.isOpen) return find.close;
+    if (editor.isEditing) return editor.close;
+    return view === 'transcribeAgain' ? showTranscript : undefined;
+  }
+  useBackButton(getBackAction());
 
   function renderContent() {
     if (view === 'highlights') return <HighlightsTab recordingId={recordingId} />;
@@ -108,6 +116,6 @@ export function Workspace({
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginHorizontal: spacing.xl, marginVertical: spacing.xs },
+  tabs: { marginHorizontal: spacing.xl, marginTop: spacing.xs, marginBottom: spacing.sm },
   content: { flex: 1 },
 });

@@ -12,14 +12,12 @@ import { Chip } from '../../../../ui/Chip';
 import { IconButton } from '../../../../ui/IconButton';
 import { SearchField } from '../../../../ui/SearchField';
 import { Text } from '../../../../ui/Text';
-import { useTheme } from '../../../../ui/theme';
 import { spacing } from '../../../../ui/tokens';
 import { ReplaceRow } from './ReplaceRow';
 import type { TranscriptFind } from './useTranscriptFind';
 
 export function FindBar({ find, canReplace }: { find: TranscriptFind; canReplace: boolean }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatNumber } = useFormatters();
   const [isReplaceVisible, setIsReplaceVisible] = useState(false);
   const hasMatches = find.matchCount > 0;
@@ -31,7 +29,7 @@ export function FindBar({ find, canReplace }: { find: TranscriptFind; canReplace
     : t('workspace.find.noMatches');
 
   return (
-    <View style={[styles.bar, { borderColor: colors.border }]}>
+    <View style={styles.bar}>
       <View style={styles.row}>
         <SearchField
           autoFocus={find.query === ''}
@@ -85,7 +83,7 @@ export function FindBar({ find, canReplace }: { find: TranscriptFind; canReplace
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, borderBottomWidth: 1 },
+  bar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   options: { flexWrap: 'wrap', gap: 0 },
   grow: { flex: 1 },

@@ -10,7 +10,7 @@ import { IconButton } from '../../../../ui/IconButton';
 import { NavigationHeader } from '../../../../ui/NavigationHeader';
 import { Text } from '../../../../ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../ui/tokens';
-import { useIsShortScreen } from '../useIsShortScreen';
+import { useIsShortScreen } from '../../../../ui/useIsShortScreen';
 import { KnowledgeButton } from './KnowledgeButton';
 import { MoreButton } from './MoreButton';
 import { ShareButton } from './ShareButton';

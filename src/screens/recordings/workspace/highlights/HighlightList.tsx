@@ -12,6 +12,7 @@ import { useAction } from '../../../../state/useAction';
 import { useCopyText } from '../../../../state/useCopyText';
 import { Button } from '../../../../ui/Button';
 import { ConfirmSheet } from '../../../../ui/ConfirmSheet';
+import { renderContentScrollView } from '../../../../ui/ContentScrollView';
 import { spacing } from '../../../../ui/tokens';
 import { HighlightCard } from './HighlightCard';
 
@@ -65,6 +66,7 @@ export function HighlightList({ highlights, isGenerating, onGenerate }: Highligh
     <>
       <FlashList
         data={highlights}
+        renderScrollComponent={renderContentScrollView}
         keyExtractor={(highlight) => highlight.id}
         renderItem={({ item }) => (
           <HighlightCard

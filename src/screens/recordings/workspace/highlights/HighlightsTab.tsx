@@ -1,12 +1,13 @@
 import Quote from 'lucide-react-native/icons/quote';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LoadErrorState } from '../../../../components/LoadErrorState';
 import { useHighlights } from '../../../../state/queries/workspace';
 import { useFormatters } from '../../../../state/useFormatters';
 import { Button } from '../../../../ui/Button';
+import { ContentScrollView } from '../../../../ui/ContentScrollView';
 import { EmptyState } from '../../../../ui/EmptyState';
 import { LoadingState } from '../../../../ui/LoadingState';
 import { ProgressCard } from '../ProgressCard';
@@ -25,14 +26,14 @@ export function HighlightsTab({ recordingId }: { recordingId: string }) {
 
   if (highlights.length === 0 && !isGenerating) {
     return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
+      <ContentScrollView contentContainerStyle={styles.emptyContent}>
         <EmptyState
           icon={Quote}
           title={t('workspace.highlights.emptyTitle')}
           message={t('workspace.highlights.emptyMessage')}
           actions={<Button icon={Sparkles} label={t('workspace.highlights.generate')} onPress={generate} />}
         />
-      </ScrollView>
+      </ContentScrollView>
     );
   }
 

@@ -10,6 +10,7 @@ import { findParagraphIndex } from '../../../../core/transcripts/findParagraphIn
 import type { Paragraph } from '../../../../core/recordings/paragraphStore';
 import type { ParagraphEdits } from '../../../../core/transcripts/draftStore';
 import { Button } from '../../../../ui/Button';
+import { ContentScrollView } from '../../../../ui/ContentScrollView';
 import type { MarkedRange } from '../../../../ui/splitMarkedText';
 import { spacing } from '../../../../ui/tokens';
 import { COMPACT_PLAYER_HEIGHT } from '../player/playerLayout';
@@ -43,6 +44,10 @@ function CaretAwareScrollView(props: ScrollViewProps) {
   return (
     <KeyboardAwareScrollView {...props} bottomOffset={COMPACT_PLAYER_HEIGHT + FOLLOW_BUTTON_CLEARANCE} />
   );
+}
+
+function renderScrollView(props: ScrollViewProps) {
+  return <ContentScrollView {...props} component={CaretAwareScrollView} />;
 }
 
 export function TranscriptList(props: TranscriptListProps) {
@@ -103,7 +108,7 @@ export function TranscriptList(props: TranscriptListProps) {
         data={paragraphs}
         keyExtractor={(paragraph) => paragraph.id}
         renderItem={renderParagraph}
-        renderScrollComponent={CaretAwareScrollView}
+        renderScrollComponent={renderScrollView}
         initialScrollIndex={initialIndex}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={onChangeText ? 'interactive' : 'on-drag'}

@@ -1,7 +1,8 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { ContentScrollView } from '../../../../ui/ContentScrollView';
 import { EmptyState } from '../../../../ui/EmptyState';
 import { LoadingState } from '../../../../ui/LoadingState';
 import { Text } from '../../../../ui/Text';
@@ -11,7 +12,7 @@ import { spacing } from '../../../../ui/tokens';
 export function EmptyJobTranscript({ hasFailed }: { hasFailed: boolean }) {
   const { t } = useTranslation();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ContentScrollView contentContainerStyle={styles.content}>
       {hasFailed ? (
         <EmptyState
           icon={AudioLines}
@@ -27,7 +28,7 @@ export function EmptyJobTranscript({ hasFailed }: { hasFailed: boolean }) {
           </Text>
         </>
       )}
-    </ScrollView>
+    </ContentScrollView>
   );
 }
 

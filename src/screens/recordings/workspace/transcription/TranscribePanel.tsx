@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FREE_TRANSCRIPTION_LIMIT_MS } from '../../../../core/billing/limits';
 import type { TranscriptStatus } from '../../../../core/database/tables/recordings';
@@ -12,12 +12,13 @@ import { useAppNavigation } from '../../../../state/routes';
 import { useServices } from '../../../../state/services';
 import { useFormatters } from '../../../../state/useFormatters';
 import { Button } from '../../../../ui/Button';
+import { ContentScrollView } from '../../../../ui/ContentScrollView';
 import { EmptyState } from '../../../../ui/EmptyState';
 import { ListGroup } from '../../../../ui/ListGroup';
 import { Notice } from '../../../../ui/Notice';
 import { useTheme } from '../../../../ui/theme';
 import { spacing } from '../../../../ui/tokens';
-import { useIsShortScreen } from '../useIsShortScreen';
+import { useIsShortScreen } from '../../../../ui/useIsShortScreen';
 import { LanguageRow } from './LanguageRow';
 import { useTranscribe } from './useTranscribe';
 import { VocabularyRow } from './VocabularyRow';
@@ -86,7 +87,7 @@ export function TranscribePanel({ recordingId, status, replacement }: Transcribe
   );
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ContentScrollView contentContainerStyle={styles.content}>
       {status === 'too_long' && isFree ? (
         <TooLongOffer />
       ) : (
@@ -99,7 +100,7 @@ export function TranscribePanel({ recordingId, status, replacement }: Transcribe
           style={[styles.form, isShortScreen && styles.shortForm]}
         />
       )}
-    </ScrollView>
+    </ContentScrollView>
   );
 }
 

@@ -10,10 +10,7 @@ import '@formatjs/intl-pluralrules/locale-data/zh.js';
 
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import type { Catalog } from './Catalog';
-import { en } from './catalogs/en';
-
-const CATALOGS: Record<string, Catalog> = { en };
+import { CATALOGS } from './catalogs/byLanguage';
 
 export function createI18n(locale: string): I18n {
   const i18n = createInstance({

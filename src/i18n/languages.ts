@@ -25,6 +25,8 @@ export function resolveLocale(
   choice: InterfaceLanguage | 'system',
   preferredLocales: readonly string[],
 ): string {
-  if (choice === 'system') return preferredLocales.find(findLanguage) ?? 'en';
-  return preferredLocales.find((locale) => findLanguage(locale) === choice) ?? choice;
+  const language = choice === 'system' ? (preferredLocales.map(findLanguage).find(Boolean) ?? 'en') : choice;
+  // The catalog is Simplified, so `zh-Hant` or `zh-TW` would mix Traditional characters into its dates.
+  if (language === 'zh') return 'zh-Hans';
+  return preferredLocales.find((locale) => findLanguage(locale) === language) ?? language;
 }

@@ -1,12 +1,8 @@
-export interface SpeechLanguage {
-  /** A Whisper language code, with a script subtag for Chinese. */
-  code: string;
-  nativeName: string;
-  englishName: string;
-}
-
-/** The Whisper languages that the base and small models were trained on enough to be worth choosing. */
-export const SPEECH_LANGUAGES: readonly SpeechLanguage[] = (
+/**
+ * The Whisper languages that the base and small models were trained on enough to be worth choosing.
+ * `code` is a Whisper language code, with a script subtag for Chinese.
+ */
+export const SPEECH_LANGUAGES = (
   [
     ['af', 'Afrikaans', 'Afrikaans'],
     ['ar', 'العربية', 'Arabic'],

@@ -31,8 +31,8 @@ export function HistoryCard({ translation, onDelete }: { translation: Translatio
         <Icon icon={mode === 'voice' ? Mic : Type} size={14} color="accent" />
         <Text variant="caption" weight="semibold" color="accent" style={styles.pair}>
           {t('translate.history.pair', {
-            from: t(`translate.languages.${from}`),
-            to: t(`translate.languages.${to}`),
+            from: t(`languageNames.${from}`),
+            to: t(`languageNames.${to}`),
           })}
         </Text>
       </View>

@@ -29,7 +29,7 @@ export function LanguagePicker({ side, disabled }: { side: keyof LanguagePair; d
   const recentCodes = useAtomValue(translation.recentLanguagesAtom);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const getName = (code: LanguageCode) => t(`translate.languages.${code}`);
+  const getName = (code: LanguageCode) => t(`languageNames.${code}`);
   const collator = new Intl.Collator(i18n.language);
   const otherCodes = LANGUAGE_CODES.filter((code) => !recentCodes.includes(code)).sort((a, b) =>
     collator.compare(getName(a), getName(b)),

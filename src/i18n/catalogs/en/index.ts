@@ -1,6 +1,7 @@
 import { chat, chatFailures } from './chat';
 import { common, commonFailures } from './common';
 import { knowledge, knowledgeFailures } from './knowledge';
+import { languageNames } from './languageNames';
 import { models, modelsFailures } from './models';
 import { paywall, paywallFailures } from './paywall';
 import { recordings, recordingsFailures } from './recordings';
@@ -12,6 +13,7 @@ export const en = {
   chat,
   common,
   knowledge,
+  languageNames,
   models,
   paywall,
   recordings,

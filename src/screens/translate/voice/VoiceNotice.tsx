@@ -21,9 +21,7 @@ export function VoiceNotice({ voiceMode, isFailureShown }: VoiceNoticeProps) {
   const { t } = useTranslation();
   const { urlOpener } = useAdapters();
   const { failureCode, missingSet, dismissFailure } = voiceMode;
-  const [firstName, secondName] = voiceMode.languagesWithoutVoice.map((code) =>
-    t(`translate.languages.${code}`),
-  );
+  const [firstName, secondName] = voiceMode.languagesWithoutVoice.map((code) => t(`languageNames.${code}`));
   const openSettings = useAction(async () => {
     await urlOpener.openAppSettings();
     dismissFailure();

@@ -5,12 +5,6 @@ import { SPEECH_LANGUAGES } from '../../../../core/speech/speechLanguages';
 import { ListRow } from '../../../../ui/ListRow';
 import { OptionSheet } from '../../../../ui/OptionSheet';
 
-const LANGUAGE_OPTIONS = SPEECH_LANGUAGES.map(({ code, nativeName, englishName }) => ({
-  value: code,
-  label: nativeName,
-  description: englishName === nativeName ? undefined : englishName,
-}));
-
 export function LanguageRow({
   language,
   onChange,
@@ -20,6 +14,14 @@ export function LanguageRow({
 }) {
   const { t, i18n } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const languageOptions = SPEECH_LANGUAGES.map(({ code, nativeName }) => {
+    const translatedName = t(`languageNames.${code}`);
+    return {
+      value: code,
+      label: nativeName,
+      description: translatedName === nativeName ? undefined : translatedName,
+    };
+  });
   const isInterfaceLanguage = ({ value }: { value: string }) => value.split('-')[0] === i18n.resolvedLanguage;
   const options = [
     {
@@ -32,8 +34,8 @@ export function LanguageRow({
       label: t('workspace.transcribe.mixedLanguages'),
       description: t('workspace.transcribe.mixedLanguagesDescription'),
     },
-    ...LANGUAGE_OPTIONS.filter(isInterfaceLanguage),
-    ...LANGUAGE_OPTIONS.filter((option) => !isInterfaceLanguage(option)),
+    ...languageOptions.filter(isInterfaceLanguage),
+    ...languageOptions.filter((option) => !isInterfaceLanguage(option)),
   ];
 
   return (

@@ -88,11 +88,6 @@ export function createMicrophoneRecorder(
 
   const recorder: AudioRecorder = {
     captureDirectory: CAPTURE_DIRECTORY,
-    async getPermission() {
-      if (isDenied()) return 'denied';
-      const { state } = await navigator.permissions.query({ name: 'microphone' });
-      return state === 'prompt' ? 'undetermined' : state;
-    },
     async requestPermission() {
       const stream = isDenied()
         ? null

@@ -88,7 +88,6 @@ export function createFakeAudioRecorder(devices: Devices) {
 
   const recorder: AudioRecorder = {
     captureDirectory: CAPTURE_DIRECTORY,
-    getPermission: async () => permission,
     requestPermission: async () => (permission = permission === 'denied' ? 'denied' : 'granted'),
     async prepareSession() {
       if (permission === 'denied') throw new Error('The microphone permission is denied');

@@ -31,7 +31,7 @@ export interface RecorderSessionOptions {
 export interface AudioRecorder {
   /** The `FileStore` directory in which sessions create their files. Start-up deletes what is left in it. */
   captureDirectory: string;
-  getPermission(): Promise<MicrophonePermission>;
+  /** Returns a granted permission without leaving the foreground. */
   requestPermission(): Promise<MicrophonePermission>;
   /** One session exists at a time. */
   prepareSession(options: RecorderSessionOptions): Promise<RecorderSession>;

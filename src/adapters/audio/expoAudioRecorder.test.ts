@@ -102,10 +102,10 @@ test('records in the foreground only on Android when notifications are denied', 
 });
 
 test.each([
-  ['granted', 0],
-  ['undetermined', 1],
-])('with the microphone permission %s, makes %d requests', async (status, requestCount) => {
-  getRecordingPermissionsAsync.mockResolvedValue({ status });
+  [true, 0],
+  [false, 1],
+])('with granted: %s, requests the microphone %d times', async (granted, requestCount) => {
+  getRecordingPermissionsAsync.mockResolvedValue({ granted });
 
   await createExpoAudioRecorder().requestPermission();
 

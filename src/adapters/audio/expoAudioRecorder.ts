@@ -45,8 +45,8 @@ function createRecorderOptions(maxSizeBytes: number | undefined) {
 // background, which stops inference and unloads the engines, so both permissions are checked first.
 
 async function requestMicrophonePermission(): Promise<MicrophonePermission> {
-  const { status } = await getRecordingPermissionsAsync();
-  return status === 'granted' ? status : (await requestRecordingPermissionsAsync()).status;
+  const { granted } = await getRecordingPermissionsAsync();
+  return granted ? 'granted' : (await requestRecordingPermissionsAsync()).status;
 }
 
 /** From Android 13, preparing a background recorder throws without the notification permission. */
@@ -131,7 +131,6 @@ export function createExpoAudioRecorder(): AudioRecorder {
 
   return {
     captureDirectory: CAPTURE_DIRECTORY,
-    getPermission: async () => (await getRecordingPermissionsAsync()).status,
     requestPermission: requestMicrophonePermission,
     async prepareSession(options) {
       if (hasSession) throw new Error('A recorder session already exists');

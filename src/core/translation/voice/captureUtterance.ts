@@ -88,11 +88,7 @@ export async function captureUtterance(
   options: CaptureOptions,
 ): Promise<Outcome<Int16Array, CaptureFailureCode>> {
   const { audioRecorder, errorReporter } = context.adapters;
-  // On Android a request pauses the activity, which would end the utterance, so a granted permission is not requested.
-  const isGranted =
-    (await audioRecorder.getPermission()) === 'granted' ||
-    (await audioRecorder.requestPermission()) === 'granted';
-  if (!isGranted) return fail('microphone_denied');
+  if ((await audioRecorder.requestPermission()) !== 'granted') return fail('microphone_denied');
   if (options.releaseSignal.aborted) return fail('utterance_too_short');
   try {
     return await recordAndDecode(context, options);

@@ -31,14 +31,16 @@ interface MatchRow {
 }
 
 async function selectMatchRows(db: ContentDatabase, matchQuery: string): Promise<MatchRow[]> {
-  // With min() in the select list, SQLite takes the bare column `text` from the row that has the minimum.
+  // With min() in the select list, SQLite takes the bare column `paragraphs.id` from the row that has the minimum.
   const { rows } = await sql<MatchRow>`
     SELECT recordings.id AS recordingId, recordings.title, recordings.createdAt, recordings.durationMs,
-      count(paragraphs.id) AS matchingParagraphCount, min(paragraphs.startMs) AS startMs, paragraphs.text
+      count(paragraphs.id) AS matchingParagraphCount, min(paragraphs.startMs) AS startMs,
+      (SELECT text FROM paragraphs AS firstMatch WHERE firstMatch.id = paragraphs.id) AS text
     FROM recordingSearchIndex
-    CROSS JOIN recordingSearchEntries AS entries ON entries.id = recordingSearchIndex.rowid
+    CROSS JOIN recordingSearchEntries AS entries INDEXED BY recordingSearchEntryOwners
+      ON entries.id = recordingSearchIndex.rowid
     CROSS JOIN recordings ON recordings.id = entries.recordingId
-    LEFT JOIN paragraphs ON paragraphs.id = entries.paragraphId
+    LEFT JOIN paragraphs INDEXED BY paragraphPositions ON paragraphs.id = entries.paragraphId
     WHERE recordingSearchIndex MATCH ${matchQuery}
       AND recordings.audioStatus != 'capturing'
       AND (entries.paragraphId IS NULL OR paragraphs.revision = recordings.transcriptRevision)

@@ -50,6 +50,9 @@ export const recordingsSchema = [
     terms TEXT NOT NULL
   )`,
   `CREATE INDEX recordingSearchEntriesByRecording ON recordingSearchEntries (recordingId, paragraphId)`,
+  // These two resolve a match without reading the pages that hold the terms and the text.
+  `CREATE INDEX recordingSearchEntryOwners ON recordingSearchEntries (id, recordingId, paragraphId)`,
+  `CREATE INDEX paragraphPositions ON paragraphs (id, revision, startMs)`,
   `CREATE VIRTUAL TABLE recordingSearchIndex USING fts5 (
     terms, content = 'recordingSearchEntries', content_rowid = 'id', tokenize = 'ascii'
   )`,

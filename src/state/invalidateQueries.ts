@@ -17,7 +17,7 @@ const PER_ENTITY_TOPICS: readonly unknown[] = [
 const DEPENDENT_TOPICS: Partial<Record<ChangeTopic, readonly ChangeTopic[]>> = {
   sources: ['categories', 'threads', 'messages', 'recordings', 'backups'],
   recordings: ['backups'],
-  categories: ['sources', 'threads'],
+  categories: ['sources', 'threads', 'imports'],
   searchIndex: ['sources'],
   messages: ['threads'],
   transcript: ['highlights', 'recordings'],

@@ -1,7 +1,9 @@
+import { resolveCategoryId } from '../knowledge/categories';
 import type { KnowledgeService } from '../knowledge/createKnowledgeService';
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed } from '../runtime/outcome';
 import type { SearchScope } from '../search/SearchScope';
+import { removeNulCharacters } from '../text/normalizeText';
 import { createActiveAnswers } from './activeAnswers';
 import { createAnswerRunner, type AnswerDependencies } from './createAnswerRunner';
 import { createThreadOperations } from './createThreadOperations';
@@ -34,8 +36,7 @@ export function createChatService(
   /** Resolves when the answer is stored, whatever its status. A refused question stores nothing. */
   async function askQuestion({ text, onStored, ...target }: Question) {
     if (text.length > MAX_QUESTION_LENGTH) return fail('question_too_long');
-    // SQLite drivers cut text at NUL.
-    const question = text.replaceAll('\0', '').trim();
+    const question = removeNulCharacters(text).trim();
     if (question === '') return fail('question_empty');
     const thread = target.threadId === undefined ? undefined : await getThread(db, target.threadId);
     if (thread === null) return fail('thread_deleted');
@@ -50,8 +51,8 @@ export function createChatService(
       ...turn,
       task: 'answer',
       async storeTurn() {
-        const turnIndex = await insertTurn(context, turn);
-        onStored?.(turn.threadId);
+        const turnIndex = await insertTurn(context, { ...turn, isNewThread: !thread });
+        if (turnIndex !== null) onStored?.(turn.threadId);
         return turnIndex;
       },
     });
@@ -103,7 +104,9 @@ export function createChatService(
     async saveAnswerAsNote({ threadId, ...note }: { threadId: string; title: string; body: string }) {
       const thread = await getThread(db, threadId);
       if (!thread) return fail('thread_deleted');
-      return knowledge.createNote({ ...note, categoryId: await getScopeCategoryId(db, thread.scope) });
+      const categoryId = await resolveCategoryId(db, await getScopeCategoryId(db, thread.scope));
+      const outcome = await knowledge.createNote({ ...note, categoryId });
+      return outcome.ok ? succeed({ ...outcome.value, categoryId }) : outcome;
     },
 
     /** Returns the excerpt's range in the current body, or null if an edit has removed it. */

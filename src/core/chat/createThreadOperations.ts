@@ -1,5 +1,7 @@
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed } from '../runtime/outcome';
+import type { SearchScope } from '../search/SearchScope';
+import { toSingleLine } from '../text/normalizeText';
 import type { ActiveAnswers } from './activeAnswers';
 import { MAX_THREAD_TITLE_LENGTH } from './limits';
 import { listTurns } from './listTurns';
@@ -8,15 +10,28 @@ import type { Turn } from './Turn';
 
 const TURN_PAGE_SIZE = 15;
 
+interface DraftTarget {
+  /** Undefined for a new thread. */
+  threadId: string | undefined;
+  scope: SearchScope;
+}
+
+/** A new thread has one draft per scope, so that text about one category never appears in another. */
+export function getDraftKey({ threadId, scope }: DraftTarget): string {
+  if (threadId !== undefined) return threadId;
+  if (scope.kind === 'all') return scope.kind;
+  return scope.kind === 'category' ? scope.categoryId : scope.sourceId;
+}
+
 export function createThreadOperations({ changes, db }: CoreContext, activeAnswers: ActiveAnswers) {
-  /** Unsent composer text by thread id. The key is undefined for a new thread. */
-  const drafts = new Map<string | undefined, string>();
+  /** Unsent composer text by `getDraftKey`. */
+  const drafts = new Map<string, string>();
 
   return {
     getThread: (threadId: string) => getThread(db, threadId),
     listThreads: (cursor: ThreadCursor | null = null) => listThreads(db, cursor),
-    getDraft: (threadId: string | undefined) => drafts.get(threadId) ?? '',
-    setDraft: (threadId: string | undefined, text: string) => void drafts.set(threadId, text),
+    getDraft: (draftKey: string) => drafts.get(draftKey) ?? '',
+    setDraft: (draftKey: string, text: string) => void drafts.set(draftKey, text),
 
     /** Returns one page, newest first. */
     async listTurns(threadId: string, beforeTurnIndex: number | null = null) {
@@ -31,7 +46,7 @@ export function createThreadOperations({ changes, db }: CoreContext, activeAnswe
     },
 
     async renameThread(threadId: string, input: string) {
-      const title = input.replace(/[\s\0]+/g, ' ').trim();
+      const title = toSingleLine(input);
       if (title === '' || title.length > MAX_THREAD_TITLE_LENGTH) return fail('thread_title_invalid');
       await db.updateTable('chatThreads').set({ title }).where('id', '=', threadId).execute();
       changes.emit({ topic: 'threads', id: threadId });

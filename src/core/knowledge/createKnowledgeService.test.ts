@@ -85,6 +85,14 @@ describe('drafts', () => {
     expect(await knowledge.getDraft({ newKind: 'note' })).toEqual(expectedDraft);
   });
 
+  test("restores no new note's draft in another category", async () => {
+    const { knowledge } = await startServices();
+
+    await knowledge.saveDraft({ newKind: 'note', categoryId: 'acme' }, draft);
+
+    expect(await knowledge.getDraft({ newKind: 'note', categoryId: 'borealis' })).toBeNull();
+  });
+
   test("deletes a source's draft with the source", async () => {
     const session = await startServices();
     const sourceId = await seedNote(session);

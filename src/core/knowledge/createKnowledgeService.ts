@@ -18,6 +18,7 @@ import {
   getSourceText,
   isTooLongToEdit,
   listPageRangesWithoutText,
+  listSourceIds,
   listSources,
   listSourceSummaries,
   listTopics,
@@ -64,6 +65,7 @@ export function createKnowledgeService(coreContext: CoreContext, { search, ...de
     getSourceText: (sourceId: string) => getSourceText(db, sourceId),
     listSources: (filter: SourceFilter = { kind: 'all' }, cursor: SourceCursor | null = null) =>
       listSources(db, filter, cursor),
+    listSourceIds: (filter: SourceFilter) => listSourceIds(db, filter),
     listSourceSummaries: (sourceIds: readonly string[]) => listSourceSummaries(db, sourceIds),
     listPageRangesWithoutText: (sourceId: string) => listPageRangesWithoutText(db, sourceId),
     countSources: (filter: SourceFilter) => countSources(db, filter),

@@ -1,7 +1,8 @@
 import type { ContentDatabase } from '../database/ContentDatabase';
+import { DEFAULT_CATEGORY_ID } from './categories';
 
-/** An existing source, or the kind of the source that the editor will create. */
-export type DraftTarget = { sourceId: string } | { newKind: 'note' | 'text' };
+/** An existing source, or the kind and category of the source that the editor will create. */
+export type DraftTarget = { sourceId: string } | { newKind: 'note' | 'text'; categoryId?: string };
 
 export interface Draft {
   title: string;
@@ -9,7 +10,8 @@ export interface Draft {
 }
 
 function getDraftKey(target: DraftTarget): string {
-  return 'sourceId' in target ? target.sourceId : target.newKind;
+  if ('sourceId' in target) return target.sourceId;
+  return `${target.newKind}:${target.categoryId ?? DEFAULT_CATEGORY_ID}`;
 }
 
 export async function getDraft(db: ContentDatabase, target: DraftTarget): Promise<Draft | null> {

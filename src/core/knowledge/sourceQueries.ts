@@ -72,6 +72,22 @@ export async function listSources(
   return { sources, nextCursor: last ? { updatedAt: last.updatedAt, rowId: last.rowId } : null };
 }
 
+export async function listSourceIds(db: ContentDatabase, filter: SourceFilter): Promise<string[]> {
+  const query =
+    filter.kind === 'topic'
+      ? db
+          .selectFrom('sourceTopics')
+          .select('sourceId as id')
+          .where('topicKey', '=', getNameKey(filter.topic))
+      : db
+          .selectFrom('sources')
+          .select('id')
+          .where((eb) =>
+            filter.kind === 'category' ? eb('categoryId', '=', filter.categoryId) : eb.lit(true),
+          );
+  return (await query.execute()).map(({ id }) => id);
+}
+
 /** Returns everything but the body, or null if the source was deleted. */
 export async function getSource(db: ContentDatabase, sourceId: string) {
   const row = await selectSummaries(db)

@@ -4,12 +4,13 @@ import type { TextStatus } from '../database/tables/knowledge';
 import { fail, succeed, type Outcome } from '../runtime/outcome';
 import { TEMPORARY_DIRECTORY } from '../runtime/storagePaths';
 import { hasStorageFor } from '../runtime/storageReserve';
+import { removeNulCharacters } from '../text/normalizeText';
 import { deleteDraft, type Draft } from './drafts';
 import { estimateIndexedBytes } from './import/importRules';
 import type { KnowledgeContext } from './KnowledgeContext';
 import { MAX_BODY_LENGTH } from './limits';
 import { isWebUrl } from './links';
-import { deriveTitleFromBody, shortenTitle } from './names';
+import { deriveTitleFromBody, normalizeTitle } from './names';
 import { findSourceIdByContentHash, getSource } from './sourceQueries';
 import { hasEditableBody } from './sourceRules';
 import { insertSource, replaceSourceContent, type SourceContent } from './sourceStore';
@@ -30,9 +31,8 @@ function getTextStatus(body: string): TextStatus {
 
 async function prepareText(draft: Draft): Promise<Outcome<PreparedText, TextFailureCode>> {
   if (draft.body.length > MAX_BODY_LENGTH) return fail('text_too_large');
-  // SQLite drivers cut text at NUL.
-  const body = draft.body.replace(/\r\n?/g, '\n').replaceAll('\0', '');
-  const title = shortenTitle(draft.title) || deriveTitleFromBody(body);
+  const body = removeNulCharacters(draft.body).replace(/\r\n?/g, '\n');
+  const title = normalizeTitle(draft.title) || deriveTitleFromBody(body);
   if (title === '') return fail('text_empty');
   const topics = await extractTopics(draft.title, body);
   return succeed({ title, textStatus: getTextStatus(body), content: { body, anchors: [], topics } });
@@ -59,7 +59,8 @@ export function createTextSourceOperations(context: KnowledgeContext) {
   ): Promise<{ sourceId: string; isDuplicate: boolean }> {
     const { isFromEditor, ...columns } = options;
     const result = await db.transaction().execute(async (transaction) => {
-      if (isFromEditor) await deleteDraft(transaction, { newKind: columns.kind });
+      if (isFromEditor)
+        await deleteDraft(transaction, { newKind: columns.kind, categoryId: columns.categoryId });
       const existingId =
         columns.contentHash && (await findSourceIdByContentHash(transaction, columns.contentHash));
       if (existingId) return { sourceId: existingId, isDuplicate: true };

@@ -7,6 +7,7 @@ import { matchChunks } from './keywords/findKeywordCandidates';
 import { listQueryTerms, type QueryTerm } from './keywords/queryTerms';
 import { readAnalyzedChunks } from './keywords/searchKeywords';
 import { KEYWORDS, RELATED_SOURCES } from './retrievalParameters';
+import { filterMatchesByScope } from './scopeFilters';
 
 /** Returns the title and chunks from evenly spaced positions of the body. */
 async function sampleTexts(db: ContentDatabase, sourceId: string): Promise<string[]> {
@@ -45,17 +46,27 @@ async function listFrequentTerms(texts: readonly string[]): Promise<SampledTerm[
     .slice(0, RELATED_SOURCES.countedTermCount);
 }
 
-/** Finds the sources that share several of this source's distinctive terms, closest first. It needs no model. */
+/**
+ * Finds the sources that share several of this source's distinctive terms, closest first. It needs no model.
+ * Only the source's own category is searched, because categories keep unrelated material apart.
+ */
 export async function listRelatedSources(
   db: ContentDatabase,
   sourceId: string,
 ): Promise<{ sourceId: string }[]> {
+  const source = await db
+    .selectFrom('sources')
+    .select('categoryId')
+    .where('id', '=', sourceId)
+    .executeTakeFirst();
+  if (!source) return [];
   const frequentTerms = await countTerms(db, await listFrequentTerms(await sampleTexts(db, sourceId)));
   const terms = frequentTerms
     .filter(({ chunkCount }) => chunkCount > 1)
     .sort((first, second) => second.sampleCount * second.rarity - first.sampleCount * first.rarity)
     .slice(0, RELATED_SOURCES.termCount);
-  const isOtherSource = sql<SqlBool>`sourceId != ${sourceId}`;
+  const isInCategory = filterMatchesByScope({ kind: 'category', categoryId: source.categoryId });
+  const isOtherSource = sql<SqlBool>`sourceId != ${sourceId} AND ${isInCategory}`;
   const chunkIds = await matchChunks(db, pruneCommonTerms(terms), isOtherSource, KEYWORDS.candidateCount);
   const relatedChunks = (await readAnalyzedChunks(db, chunkIds)).filter((chunk) => {
     const sharedTerms = terms.filter(({ text }) => chunk.terms.includes(` ${text}`));

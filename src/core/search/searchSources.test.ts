@@ -1,3 +1,4 @@
+import { createCategory } from '../../../test/support/chat';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { addSource, createLongBody, findSourceIds } from '../../../test/support/search';
 
@@ -88,6 +89,16 @@ test('relates the sources that share distinctive terms', async () => {
     body: 'Respiration: glucose enters the mitochondria, and energy leaves.',
   });
   await addSource(app, { id: 'travel', body: 'The train goes through the mountains to Zurich.' });
+
+  expect(await app.services.search.listRelatedSources('lecture')).toEqual([{ sourceId: 'notes' }]);
+});
+
+test('relates no source from another category', async () => {
+  const app = await createServicesWithoutModels();
+  const body = 'Mitochondria produce energy through cellular respiration of glucose.';
+  await addSource(app, { id: 'lecture', body });
+  await addSource(app, { id: 'notes', body });
+  await addSource(app, { id: 'report', body, categoryId: await createCategory(app, 'Acme') });
 
   expect(await app.services.search.listRelatedSources('lecture')).toEqual([{ sourceId: 'notes' }]);
 });

@@ -48,6 +48,7 @@ export function createShareInbox(
 
   async function importDocuments(files: ExternalFile[]): Promise<void> {
     store.set(destinationAtom, { kind: 'sourceList' });
+    await knowledge.clearSuccessfulImports();
     await knowledge.importFiles(files);
   }
 

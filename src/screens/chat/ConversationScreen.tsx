@@ -43,7 +43,8 @@ export function ConversationScreen(props: ScreenProps<'Conversation'>) {
   }
 
   function renderContent() {
-    if (threadId === undefined) return <NewThreadSuggestions scope={scope} onAsk={actions.ask} />;
+    if (threadId === undefined)
+      return <NewThreadSuggestions scope={scope} onAsk={actions.ask} onSelectScope={selectScope} />;
     if (isError) return <LoadErrorState onRetry={refetch} />;
     if (!turns) return <LoadingState variant="text" />;
     const loadOlderTurns = () => hasNextPage && void fetchNextPage({ cancelRefetch: false });

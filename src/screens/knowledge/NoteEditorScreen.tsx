@@ -9,7 +9,7 @@ import { SourceUnavailable } from './SourceUnavailable';
 export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>) {
   const { t } = useTranslation();
   const { sourceId, categoryId, kind = 'note' } = route.params ?? {};
-  const target: DraftTarget = sourceId ? { sourceId } : { newKind: kind };
+  const target: DraftTarget = sourceId ? { sourceId } : { newKind: kind, categoryId };
   const query = useEditorContent(target);
   if (!query.data?.saved) return <SourceUnavailable query={query} />;
 
@@ -17,7 +17,6 @@ export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>) {
     <TextEditor
       heading={t(`knowledge.editor.headings.${sourceId ? 'edit' : kind}`)}
       target={target}
-      categoryId={categoryId}
       saved={query.data.saved}
       restoredDraft={query.data.draft}
     />

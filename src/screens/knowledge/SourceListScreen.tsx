@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SourceFilter } from '../../core/knowledge/sourceQueries';
 import { useSourceCount } from '../../state/queries/knowledge';
 import type { ScreenProps } from '../../state/routes';
+import { useServices } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -28,6 +29,7 @@ import { useCategoryNameById } from './useCategoryNameById';
 /** The sources of one category or one topic. */
 export function SourceListScreen({ navigation, route: { params } }: ScreenProps<'SourceList'>) {
   const { t } = useTranslation();
+  const { knowledge } = useServices();
   const selection = useSourceSelection();
   const [isAdding, setIsAdding] = useState(false);
   const filter: SourceFilter =
@@ -45,7 +47,7 @@ export function SourceListScreen({ navigation, route: { params } }: ScreenProps<
           {filter.kind === 'topic' ? filter.topic : categoryName}
         </Text>
       </View>
-      {categoryId && <ImportResults />}
+      {categoryId && <ImportResults categoryId={categoryId} />}
     </>
   );
   const selectAction = { label: t('knowledge.list.select'), onPress: selection.startSelecting };
@@ -69,7 +71,7 @@ export function SourceListScreen({ navigation, route: { params } }: ScreenProps<
     <Screen
       header={
         selection.isSelecting ? (
-          <SelectionHeader selection={selection} />
+          <SelectionHeader selection={selection} listSourceIds={() => knowledge.listSourceIds(filter)} />
         ) : (
           <NavigationHeader onBack={navigation.goBack} actions={addButton} />
         )

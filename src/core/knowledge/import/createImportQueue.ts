@@ -137,8 +137,16 @@ export function createImportQueue(context: KnowledgeContext, pdfPasswords: Map<s
       await deleteDiscardedFiles(context);
     },
 
-    async clearFinishedImports(statuses = FINISHED_STATUSES): Promise<void> {
-      await db.deleteFrom('sourceImports').where('status', 'in', statuses).execute();
+    /** Call it before a new batch, so that the list holds one batch. Failures stay until the user clears them. */
+    async clearSuccessfulImports(): Promise<void> {
+      await db.deleteFrom('sourceImports').where('status', 'in', ['imported', 'duplicate']).execute();
+      changes.emit({ topic: 'imports' });
+    },
+
+    /** Removes the finished imports, or only those among `importIds`. */
+    async clearFinishedImports(importIds?: readonly string[]): Promise<void> {
+      const query = db.deleteFrom('sourceImports').where('status', 'in', FINISHED_STATUSES);
+      await (importIds ? query.where('id', 'in', importIds) : query).execute();
       changes.emit({ topic: 'imports' });
     },
   };

@@ -23,11 +23,16 @@ export function selectImports(db: ContentDatabase) {
 
 export type ImportListItem = Awaited<ReturnType<typeof listImports>>[number];
 
+/** `sourceCategoryId` is the present category of the added source, or of the original of a duplicate. */
 export async function listImports(db: ContentDatabase) {
   const rows = await selectImports(db)
-    .select((eb) =>
-      eb.selectFrom('sources').select('textStatus').whereRef('sources.id', '=', 'sourceId').as('textStatus'),
-    )
+    .select((eb) => {
+      const source = eb.selectFrom('sources').whereRef('sources.id', '=', 'sourceId');
+      return [
+        source.select('textStatus').as('textStatus'),
+        source.select('sources.categoryId').as('sourceCategoryId'),
+      ];
+    })
     .execute();
   return rows.map((row) => ({ ...row, isFinished: FINISHED_STATUSES.includes(row.status) }));
 }

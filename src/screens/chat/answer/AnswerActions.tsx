@@ -9,6 +9,7 @@ import type { Turn } from '../../../core/chat/Turn';
 import { useAppNavigation } from '../../../state/routes';
 import { useAdapters, useServices } from '../../../state/services';
 import { useAction, useShowFailure } from '../../../state/useAction';
+import { useCategoryName } from '../../../state/useCategoryName';
 import { useCopyText } from '../../../state/useCopyText';
 import { IconButton } from '../../../ui/IconButton';
 import { spacing } from '../../../ui/tokens';
@@ -20,7 +21,8 @@ const ICON_PROPS = { iconSize: 19, color: 'secondaryText' } as const;
 export function AnswerActions({ turn, onAskAgain }: { turn: Turn; onAskAgain?: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { chat } = useServices();
+  const { chat, knowledge } = useServices();
+  const getCategoryName = useCategoryName();
   const { haptics, shareSheet } = useAdapters();
   const copyText = useCopyText();
   const showToast = useToast();
@@ -31,13 +33,15 @@ export function AnswerActions({ turn, onAskAgain }: { turn: Turn; onAskAgain?: (
     const { threadId, question } = turn;
     const outcome = await chat.saveAnswerAsNote({ threadId, title: question, body: formatAnswer(t, turn) });
     if (!outcome.ok) return showFailure(outcome.code);
+    const { sourceId, categoryId } = outcome.value;
+    const category = (await knowledge.listCategories()).find(({ id }) => id === categoryId);
     haptics.play('success');
     showToast({
-      message: t('chat.answer.savedAsNote'),
+      message: t('chat.answer.savedAsNote', { category: category ? getCategoryName(category) : '' }),
       tone: 'success',
       action: {
         label: t('chat.answer.openNote'),
-        onPress: () => navigation.navigate('SourceDetail', outcome.value),
+        onPress: () => navigation.navigate('SourceDetail', { sourceId }),
       },
     });
   });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QuotaLabel } from '../../../components/QuotaLabel';
+import { getDraftKey } from '../../../core/chat/createThreadOperations';
 import { MAX_QUESTION_LENGTH } from '../../../core/chat/limits';
 import type { SearchScope } from '../../../core/search/SearchScope';
 import { Chip } from '../../../ui/Chip';
@@ -35,7 +36,7 @@ export function Composer({ threadId, scope, onStop, onAsk, onChangeScope }: Comp
   const { colors } = useTheme();
   const scopeLabel = useScopeLabel(scope);
   const webSearch = useWebSearch();
-  const [text, setText] = useDraft(threadId);
+  const [text, setText] = useDraft(getDraftKey({ threadId, scope }));
 
   const isTooLong = text.length > MAX_QUESTION_LENGTH;
   const isBlocked = webSearch.isEnabled ? webSearch.needsInternet : scopeLabel.isDeleted;

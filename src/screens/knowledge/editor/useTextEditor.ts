@@ -11,13 +11,12 @@ const DRAFT_INTERVAL_MS = 500;
 
 export interface TextEditorOptions {
   target: DraftTarget;
-  categoryId: string | undefined;
   saved: Draft;
   restoredDraft: Draft | null;
 }
 
 /** Holds the editor's text, and keeps a durable draft of it until it is saved or discarded. */
-export function useTextEditor({ target, categoryId, saved, restoredDraft }: TextEditorOptions) {
+export function useTextEditor({ target, saved, restoredDraft }: TextEditorOptions) {
   const { t } = useTranslation();
   const { knowledge } = useServices();
   const { haptics, errorReporter } = useAdapters();
@@ -48,7 +47,7 @@ export function useTextEditor({ target, categoryId, saved, restoredDraft }: Text
 
   function writeSource() {
     if ('sourceId' in target) return knowledge.updateSourceText(target.sourceId, draft);
-    const options = { title: draft.title, categoryId, isFromEditor: true };
+    const options = { title: draft.title, categoryId: target.categoryId, isFromEditor: true };
     return target.newKind === 'note'
       ? knowledge.createNote({ ...options, body: draft.body })
       : knowledge.importText({ ...options, text: draft.body });

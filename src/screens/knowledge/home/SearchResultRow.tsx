@@ -11,22 +11,36 @@ import { MarkedText } from '../../../ui/MarkedText';
 import type { RowPosition } from '../../../ui/rowPosition';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { SelectionMark } from '../list/SelectionMark';
+import type { SourceSelection } from '../list/useSourceSelection';
 import { useCategoryNameById } from '../useCategoryNameById';
 
-type SearchResultRowProps = RowPosition & { source: SourceSummary; match: SourceMatch; query: string };
+type SearchResultRowProps = RowPosition & {
+  source: SourceSummary;
+  match: SourceMatch;
+  query: string;
+  selection: SourceSelection;
+};
 
-export function SearchResultRow({ source, match, query, ...position }: SearchResultRowProps) {
+export function SearchResultRow({ source, match, query, selection, ...position }: SearchResultRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const categoryName = useCategoryNameById(source.categoryId);
   const { sourceId, startOffset, endOffset } = match;
   const pageNumber = match.pageNumber ?? undefined;
   const location = pageNumber ? t('knowledge.page', { pageNumber }) : t(`knowledge.kinds.${source.kind}`);
+  const isSelected = selection.selectedIds?.includes(sourceId);
+  const toggleSource = () => selection.toggleSource(sourceId);
+  const openMatch = () =>
+    navigation.navigate('SourceDetail', { sourceId, pageNumber, startOffset, endOffset });
 
   return (
     <GroupedRow
       {...position}
-      onPress={() => navigation.navigate('SourceDetail', { sourceId, pageNumber, startOffset, endOffset })}
+      role={selection.isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      onPress={selection.isSelecting ? toggleSource : openMatch}
+      onLongPress={toggleSource}
     >
       <View style={styles.row}>
         <SourceKindTile kind={source.kind} />
@@ -50,6 +64,7 @@ export function SearchResultRow({ source, match, query, ...position }: SearchRes
             {[categoryName, location].join(' · ')}
           </Text>
         </View>
+        {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       </View>
     </GroupedRow>
   );

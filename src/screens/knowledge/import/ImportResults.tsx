@@ -10,6 +10,7 @@ import { announce } from '../../../ui/announce';
 import { ListGroup } from '../../../ui/ListGroup';
 import { ListRow } from '../../../ui/ListRow';
 import { SectionHeader } from '../../../ui/SectionHeader';
+import { MoveSourcesSheet } from '../MoveSourcesSheet';
 import { PdfPasswordSheet } from '../PdfPasswordSheet';
 import { ImportRow } from './ImportRow';
 
@@ -24,16 +25,23 @@ function sortByAttention(jobs: ImportListItem[]): ImportListItem[] {
   );
 }
 
-/** The progress and the result of each imported file. Renders nothing when there are none. */
-export function ImportResults() {
+function belongsToCategory(job: ImportListItem, categoryId: string): boolean {
+  return (job.status === 'imported' ? job.sourceCategoryId : job.categoryId) === categoryId;
+}
+
+/** The progress and the result of each imported file, or of those in `categoryId`. Renders nothing for none. */
+export function ImportResults({ categoryId }: { categoryId?: string }) {
   const { t } = useTranslation();
   const { knowledge } = useServices();
-  const jobs = useImports().data ?? [];
+  const allJobs = useImports().data ?? [];
+  const jobs = categoryId ? allJobs.filter((job) => belongsToCategory(job, categoryId)) : allJobs;
+  const [isMoving, setIsMoving] = useState(false);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const [lockedJob, setLockedJob] = useState<ImportListItem | null>(null);
 
   const activeIds = jobs.filter((job) => !job.isFinished && job.status !== 'blocked').map(({ id }) => id);
-  const importedCount = jobs.filter((job) => job.status === 'imported').length;
+  const importedIds = jobs.flatMap((job) => (job.status === 'imported' && job.sourceId) || []);
+  const importedCount = importedIds.length;
   const summary = t('knowledge.imports.finished', { importedCount, totalCount: jobs.length });
   const announcement = jobs.length > 0 && activeIds.length === 0 ? summary : null;
 
@@ -42,7 +50,7 @@ export function ImportResults() {
   }, [announcement]);
 
   const cancelAll = useAction(() => knowledge.cancelImports(activeIds));
-  const clear = useAction(() => knowledge.clearFinishedImports());
+  const clear = useAction(() => knowledge.clearFinishedImports(jobs.map(({ id }) => id)));
   const submitPassword = useAction(async (password: string) => {
     if (lockedJob) await knowledge.retryImport(lockedJob.id, password);
     setLockedJob(null);
@@ -75,7 +83,15 @@ export function ImportResults() {
             onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
           />
         )}
+        {importedCount > 0 && activeIds.length === 0 && (
+          <ListRow
+            title={t('knowledge.imports.moveImported', { count: importedCount })}
+            titleColor="accent"
+            onPress={() => setIsMoving(true)}
+          />
+        )}
       </ListGroup>
+      <MoveSourcesSheet visible={isMoving} sourceIds={importedIds} onClose={() => setIsMoving(false)} />
       <PdfPasswordSheet
         visible={lockedJob !== null}
         documentName={lockedJob?.fileName ?? ''}

@@ -20,6 +20,7 @@ import { ProgressBar } from '../../../ui/ProgressBar';
 import { Spinner } from '../../../ui/Spinner';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { useCategoryNameById } from '../useCategoryNameById';
 
 const ICON_SIZE = 20;
 const STATUS_ICONS = {
@@ -44,6 +45,7 @@ export function ImportRow({ job, onEnterPassword }: ImportRowProps) {
   const cancel = useAction(() => knowledge.cancelImports([job.id]));
   const retry = useAction(() => knowledge.retryImport(job.id));
   const { sourceId, status, failureCode } = job;
+  const category = useCategoryNameById(job.sourceCategoryId ?? job.categoryId);
   const isRunning = status === 'queued' && runningImport?.importId === job.id;
   const page = isRunning ? runningImport.page : null;
 
@@ -51,8 +53,9 @@ export function ImportRow({ job, onEnterPassword }: ImportRowProps) {
     if (page) return t('knowledge.imports.readingPage', page);
     if (isRunning) return t('knowledge.imports.reading');
     if (status === 'blocked' || status === 'failed') return t(`failures.${failureCode ?? 'unexpected'}`);
-    const isUnreadable = status === 'imported' && job.textStatus === 'none';
-    return t(`knowledge.imports.${isUnreadable ? 'importedWithoutText' : status}`);
+    if (status === 'duplicate') return t('knowledge.imports.duplicateInCategory', { category });
+    if (status !== 'imported') return t(`knowledge.imports.${status}`);
+    return t(`knowledge.imports.${job.textStatus === 'none' ? 'importedWithoutText' : status}`, { category });
   }
 
   function renderFooter() {

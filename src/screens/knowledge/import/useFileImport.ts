@@ -19,8 +19,7 @@ export function useFileImport(categoryId: string) {
       const action = { label: t('common.openPhoneSettings'), onPress: openSettings.run };
       showToast({ message: t('failures.camera_denied'), tone: 'danger', action });
     } else if (files.length > 0) {
-      // Earlier failures stay listed until the user clears them.
-      await knowledge.clearFinishedImports(['imported', 'duplicate']);
+      await knowledge.clearSuccessfulImports();
       await knowledge.importFiles(files, categoryId);
     }
   });

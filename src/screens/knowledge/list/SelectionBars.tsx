@@ -4,41 +4,46 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CategoryPicker } from '../../../components/CategoryPicker';
-import { useServices } from '../../../state/services';
 import { useAction } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
 import { NavigationHeader } from '../../../ui/NavigationHeader';
 import { spacing } from '../../../ui/tokens';
-import { useToast } from '../../../ui/useToast';
 import { DeleteSourcesSheet } from '../DeleteSourcesSheet';
+import { MoveSourcesSheet } from '../MoveSourcesSheet';
 import type { SourceSelection } from './useSourceSelection';
 
-export function SelectionHeader({ selection }: { selection: SourceSelection }) {
+interface SelectionHeaderProps {
+  selection: SourceSelection;
+  /** Resolves with every source of the list, also those on pages that are not loaded. */
+  listSourceIds: () => Promise<string[]>;
+}
+
+export function SelectionHeader({ selection, listSourceIds }: SelectionHeaderProps) {
   const { t } = useTranslation();
+  const selectAll = useAction(async () => selection.selectSources(await listSourceIds()));
   return (
     <NavigationHeader
       leading="close"
       leadingLabel={t('knowledge.selection.stop')}
       title={t('knowledge.selection.count', { count: selection.selectedIds?.length ?? 0 })}
       onBack={selection.stopSelecting}
+      actions={
+        <Button
+          variant="plain"
+          size="compact"
+          label={t('knowledge.selection.selectAll')}
+          onPress={selectAll.run}
+        />
+      }
     />
   );
 }
 
 export function SelectionActions({ selection }: { selection: SourceSelection }) {
   const { t } = useTranslation();
-  const { knowledge } = useServices();
-  const showToast = useToast();
   const [openSheet, setOpenSheet] = useState<'move' | 'delete' | null>(null);
   const sourceIds = selection.selectedIds ?? [];
   const buttonProps = { disabled: sourceIds.length === 0, style: styles.button };
-
-  const move = useAction(async (categoryId: string) => {
-    await knowledge.moveSources(sourceIds, categoryId);
-    showToast({ message: t('knowledge.selection.moved', { count: sourceIds.length }), tone: 'success' });
-    selection.stopSelecting();
-  });
 
   return (
     <View style={styles.actions}>
@@ -56,11 +61,11 @@ export function SelectionActions({ selection }: { selection: SourceSelection }) 
         label={t('common.delete')}
         onPress={() => setOpenSheet('delete')}
       />
-      <CategoryPicker
+      <MoveSourcesSheet
         visible={openSheet === 'move'}
-        title={t('knowledge.selection.moveTitle')}
+        sourceIds={sourceIds}
         onClose={() => setOpenSheet(null)}
-        onSelect={move.run}
+        onMoved={selection.stopSelecting}
       />
       <DeleteSourcesSheet
         sourceIds={openSheet === 'delete' ? sourceIds : []}

@@ -1,14 +1,12 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
 import { SourceKindTile } from '../../../components/SourceKindTile';
 import type { SourceSummary } from '../../../core/knowledge/sourceQueries';
 import { Badge } from '../../../ui/Badge';
 import type { GroupedRowProps } from '../../../ui/GroupedRow';
-import { Icon } from '../../../ui/Icon';
 import { ListRow } from '../../../ui/ListRow';
 import { useCategoryNameById } from '../useCategoryNameById';
+import { SelectionMark } from './SelectionMark';
 import { useSourceFacts } from './useSourceFacts';
 
 type SourceRowProps = Pick<GroupedRowProps, 'isFirst' | 'isLast' | 'onPress' | 'onLongPress'> & {
@@ -41,17 +39,7 @@ export function SourceRow({ source, isSelected, isInCategoryList, ...rowProps }:
       leading={<SourceKindTile kind={source.kind} />}
       title={source.title}
       subtitle={getSourceFacts(source, isInCategoryList ? t(`knowledge.kinds.${source.kind}`) : categoryName)}
-      trailing={
-        isSelectable ? (
-          <Icon
-            icon={isSelected ? CircleCheck : Circle}
-            size={24}
-            color={isSelected ? 'accent' : 'secondaryText'}
-          />
-        ) : (
-          <StatusBadge source={source} />
-        )
-      }
+      trailing={isSelectable ? <SelectionMark isSelected={isSelected} /> : <StatusBadge source={source} />}
     />
   );
 }

@@ -25,6 +25,7 @@ export function useSourceSelection() {
     isSelecting,
     startSelecting: () => setSelectedIds([]),
     stopSelecting: () => setSelectedIds(null),
+    selectSources: (sourceIds: readonly string[]) => setSelectedIds(sourceIds),
     toggleSource: (sourceId: string) =>
       setSelectedIds((ids) =>
         ids?.includes(sourceId) ? ids.filter((id) => id !== sourceId) : [...(ids ?? []), sourceId],

@@ -12,7 +12,9 @@ const { readBuildManifest } = requireTypeScript(
   __filename,
 ) as typeof BuildManifest;
 
-const APP_ID = process.env.APP_ID ?? 'app.ondeviceknowledgebase';
+const environment: Record<string, string | undefined> = process.env;
+
+const APP_ID = environment.APP_ID ?? 'app.ondeviceknowledgebase';
 const MAX_SHARED_FILE_COUNT = 50;
 const SHARED_MIME_TYPES = ['audio/*', 'video/*', 'image/*', 'text/*', 'application/ogg', 'application/pdf'];
 
@@ -26,7 +28,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 ];
 
 function readModelServerUrl(): string {
-  const url = process.env.MODEL_SERVER_URL;
+  const url = environment.MODEL_SERVER_URL;
   if (!url) throw new Error('MODEL_SERVER_URL must be the address of the model server. See docs/models.md.');
   return url;
 }
@@ -149,13 +151,14 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sqlite', { enableFTS: true }],
-    'llama.rn',
+    // The Adreno and Hexagon backends do not support the quantization of these models, so Android uses the CPU.
+    ['llama.rn', { enableOpenCLAndHexagon: false }],
   ],
   extra: {
-    modelManifest: readBuildManifest(process.env.MODEL_MANIFEST ?? 'model-manifest.json'),
+    modelManifest: readBuildManifest(environment.MODEL_MANIFEST ?? 'model-manifest.json'),
     modelServerUrl: readModelServerUrl(),
     storeProducts,
-    eas: { projectId: process.env.EAS_PROJECT_ID },
+    eas: { projectId: environment.EAS_PROJECT_ID },
   },
 };
 

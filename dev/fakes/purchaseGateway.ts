@@ -1,6 +1,11 @@
 import type { Clock } from '../../src/ports/Clock';
 import type { KeyValueStore } from '../../src/ports/KeyValueStore';
-import type { PassDuration, PurchaseGateway, StoreTransaction } from '../../src/ports/PurchaseGateway';
+import {
+  StoreUnreachableError,
+  type PassDuration,
+  type PurchaseGateway,
+  type StoreTransaction,
+} from '../../src/ports/PurchaseGateway';
 import { createListeners } from './listeners';
 
 /** `hang` never answers until the behaviour changes, which shows the loading states. */
@@ -46,7 +51,7 @@ export function createFakePurchaseGateway({
 
   async function respond<Value>(getResponse: () => Value): Promise<Value> {
     while (behaviour === 'hang') await new Promise<void>((resolve) => behaviourListeners.subscribe(resolve));
-    if (behaviour === 'unreachable') throw new Error('The fake store is unreachable');
+    if (behaviour === 'unreachable') throw new StoreUnreachableError('The fake store is unreachable');
     return getResponse();
   }
 

@@ -27,7 +27,10 @@ export interface TransactionListing {
   omitsRefunds: boolean;
 }
 
-/** Every method rejects when the store is unreachable. */
+/** The store cannot be reached, as on an offline phone. */
+export class StoreUnreachableError extends Error {}
+
+/** A method that needs the store rejects with `StoreUnreachableError` when it cannot connect. */
 export interface PurchaseGateway {
   listOffers(): Promise<PassOffer[]>;
   purchasePass(duration: PassDuration): Promise<PurchaseResult>;

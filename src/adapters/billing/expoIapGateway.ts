@@ -1,7 +1,14 @@
 import type { Purchase } from 'expo-iap';
 
-import type { PassDuration, PurchaseGateway, StoreTransaction } from '../../ports/PurchaseGateway';
+import {
+  StoreUnreachableError,
+  type PassDuration,
+  type PurchaseGateway,
+  type PurchaseResult,
+  type StoreTransaction,
+} from '../../ports/PurchaseGateway';
 import { requestStorePurchase, type IapLibrary } from './requestStorePurchase';
+import { isConnectionError } from './storeErrors';
 import { PASS_DURATIONS, toPaidAppTransaction, toTransaction, type StoreProducts } from './storeProducts';
 
 export function createExpoIapGateway(
@@ -12,8 +19,14 @@ export function createExpoIapGateway(
   const unfinishedPurchases = new Map<string, Purchase>();
 
   /** The library keeps an open connection, and Google Play can drop it at any time. */
-  async function connect(): Promise<void> {
-    if (!(await iap.initConnection())) throw new Error(`initConnection returned false for store ${store}`);
+  async function withConnection<Result>(request: () => Promise<Result>): Promise<Result> {
+    try {
+      if (!(await iap.initConnection()))
+        throw new StoreUnreachableError(`initConnection returned false for store ${store}`);
+      return await request();
+    } catch (error) {
+      throw isConnectionError(error) ? new StoreUnreachableError(String(error), { cause: error }) : error;
+    }
   }
 
   function trackUnfinished(purchase: Purchase): void {
@@ -62,42 +75,40 @@ export function createExpoIapGateway(
     return toTransactions(purchases);
   }
 
-  return {
-    async listOffers() {
-      await connect();
-      return Promise.all(
-        PASS_DURATIONS.map(async (duration) => {
-          const [{ displayPrice }] = await fetchPassProducts(duration);
-          return { duration, displayPrice };
-        }),
-      );
-    },
-    async purchasePass(duration) {
-      await connect();
-      const ownedPurchases = store === 'google' ? await iap.getAvailablePurchases() : [];
-      // A second request would charge twice once both payments complete.
-      if (ownedPurchases.some(({ purchaseState }) => purchaseState === 'pending'))
-        return { status: 'pending' };
-      const product = (await fetchPassProducts(duration)).find(({ id }) =>
-        ownedPurchases.every(({ productId }) => productId !== id),
-      );
-      if (!product) return { status: 'refused' };
+  async function purchasePass(duration: PassDuration): Promise<PurchaseResult> {
+    const ownedPurchases = store === 'google' ? await iap.getAvailablePurchases() : [];
+    // A second request would charge twice once both payments complete.
+    if (ownedPurchases.some(({ purchaseState }) => purchaseState === 'pending')) return { status: 'pending' };
+    const product = (await fetchPassProducts(duration)).find(({ id }) =>
+      ownedPurchases.every(({ productId }) => productId !== id),
+    );
+    if (!product) return { status: 'refused' };
 
-      const result = await requestStorePurchase(iap, product);
-      if (typeof result === 'string') return { status: result };
-      trackUnfinished(result);
-      const transaction = toTransaction(products, result);
-      return transaction ? { status: 'purchased', transaction } : { status: 'pending' };
-    },
+    const result = await requestStorePurchase(iap, product);
+    if (typeof result === 'string') return { status: result };
+    trackUnfinished(result);
+    const transaction = toTransaction(products, result);
+    return transaction ? { status: 'purchased', transaction } : { status: 'pending' };
+  }
+
+  return {
+    listOffers: () =>
+      withConnection(() =>
+        Promise.all(
+          PASS_DURATIONS.map(async (duration) => {
+            const [{ displayPrice }] = await fetchPassProducts(duration);
+            return { duration, displayPrice };
+          }),
+        ),
+      ),
+    purchasePass: (duration) => withConnection(() => purchasePass(duration)),
     async listTransactions() {
-      await connect();
-      const transactions = await (store === 'apple' ? listAppleTransactions() : listGoogleTransactions());
+      const transactions = await withConnection(
+        store === 'apple' ? listAppleTransactions : listGoogleTransactions,
+      );
       return { transactions, omitsRefunds: store === 'google' };
     },
-    async restorePurchases() {
-      await connect();
-      await iap.restorePurchases();
-    },
+    restorePurchases: () => withConnection(() => iap.restorePurchases()),
     async finishTransaction(transactionId) {
       const purchase = unfinishedPurchases.get(transactionId);
       if (!purchase) return;

@@ -1,5 +1,7 @@
 import type * as ExpoIap from 'expo-iap';
 
+import { getErrorCode, isConnectionError } from './storeErrors';
+
 export type IapLibrary = Pick<
   typeof ExpoIap,
   | 'fetchProducts'
@@ -17,17 +19,10 @@ export type IapLibrary = Pick<
 
 type UnpaidStatus = 'pending' | 'cancelled' | 'refused';
 
-const STATUS_BY_ERROR_CODE: Record<string, UnpaidStatus | 'unreachable'> = {
+const STATUS_BY_ERROR_CODE: Record<string, UnpaidStatus> = {
   'user-cancelled': 'cancelled',
   'deferred-payment': 'pending',
   pending: 'pending',
-  'connection-closed': 'unreachable',
-  'init-connection': 'unreachable',
-  'network-error': 'unreachable',
-  'not-prepared': 'unreachable',
-  'service-disconnected': 'unreachable',
-  'service-error': 'unreachable',
-  'service-timeout': 'unreachable',
 };
 
 /**
@@ -53,9 +48,8 @@ export async function requestStorePurchase(
         .then((result) => [result].flat().forEach(acceptPurchase), reject);
     });
   } catch (error) {
-    const status = STATUS_BY_ERROR_CODE[(error as { code?: string }).code ?? ''] ?? 'refused';
-    if (status === 'unreachable') throw error;
-    return status;
+    if (isConnectionError(error)) throw error;
+    return STATUS_BY_ERROR_CODE[getErrorCode(error)] ?? 'refused';
   } finally {
     subscriptions.forEach((subscription) => subscription.remove());
   }

@@ -178,3 +178,13 @@ describe('purchases', () => {
     expect(await getTierAfterRelaunch(testBilling)).toBe('pro_timed');
   });
 });
+
+test('reports a store error that is not a connection failure', async () => {
+  const { adapters, services } = await createTestServices({ hasModels: false });
+  const error = new Error('The store has none of the products');
+  jest.spyOn(adapters.purchaseGateway, 'listOffers').mockRejectedValueOnce(error);
+
+  await services.billing.listOffers();
+
+  expect(adapters.errorReporter.takeErrors()).toEqual([error]);
+});

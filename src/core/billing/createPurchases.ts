@@ -1,4 +1,9 @@
-import type { PassDuration, PassOffer, StoreTransaction } from '../../ports/PurchaseGateway';
+import {
+  StoreUnreachableError,
+  type PassDuration,
+  type PassOffer,
+  type StoreTransaction,
+} from '../../ports/PurchaseGateway';
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed, type Failure, type Outcome } from '../runtime/outcome';
 import { applyExpiry, foldTransactions, listEndedPassIds } from './entitlement';
@@ -6,17 +11,18 @@ import { flagTransactions, listUnreleasedIds, readTransactions, saveTransactions
 
 type StoreOutcome<Value, Code extends string = never> = Promise<Outcome<Value, Code | 'store_unreachable'>>;
 
-/** An unreachable store is an expected condition on an offline phone, so it is a failure code. */
-async function callStore<Value>(request: () => Promise<Value>): StoreOutcome<Value> {
-  try {
-    return succeed(await request());
-  } catch {
-    return fail('store_unreachable');
-  }
-}
-
 export function createPurchases({ adapters, deviceDb }: CoreContext, onLedgerChange: () => Promise<void>) {
-  const { clock, purchaseGateway } = adapters;
+  const { clock, errorReporter, purchaseGateway } = adapters;
+
+  /** The user can only try again later, whatever the cause. A cause other than the connection is also reported. */
+  async function callStore<Value>(request: () => Promise<Value>): StoreOutcome<Value> {
+    try {
+      return succeed(await request());
+    } catch (error) {
+      if (!(error instanceof StoreUnreachableError)) errorReporter.report(error, 'call the store');
+      return fail('store_unreachable');
+    }
+  }
 
   /** Stores `transactions` before it finishes them. An unfinished one is delivered again at the next launch. */
   async function deliverTransactions(transactions: readonly StoreTransaction[]): Promise<void> {

@@ -11,6 +11,7 @@ import { fail, succeed, type Outcome } from '../runtime/outcome';
 import { createSettingAtom } from '../runtime/settingAtom';
 import { TEMPORARY_DIRECTORY } from '../runtime/storagePaths';
 import { isStorageFullError } from '../runtime/storageReserve';
+import { withKeepAwake } from '../runtime/withKeepAwake';
 import { hasMuchNewContent } from './backupReminder';
 import { measureLibrary } from './measureLibrary';
 import { readBackup, type CheckedBackup } from './readBackup';
@@ -27,7 +28,7 @@ interface Progress {
 
 export function createBackupService(context: CoreContext, { recordings }: { recordings: RecordingService }) {
   const { adapters, changes, db, store, tasks } = context;
-  const { clock, fileStore, keepAwake, keyValueStore } = adapters;
+  const { clock, fileStore, keyValueStore } = adapters;
   const lastBackupAtAtom = createSettingAtom(keyValueStore, 'lastBackupAt', type('number | null'), null);
   const reminderDismissedAtAtom = createSettingAtom(
     keyValueStore,
@@ -57,11 +58,11 @@ export function createBackupService(context: CoreContext, { recordings }: { reco
     onProgress(0);
     let keepsWorkDirectory = false;
     try {
-      await keepAwake.activate(KEEP_AWAKE_TAG);
       await deleteWorkDirectory();
       const outcome = await withAbortController([tasks.shutdownSignal], (controller) => {
         cancelJob = () => controller.abort();
-        return perform({ workDirectory: WORK_DIRECTORY, signal: controller.signal, onProgress });
+        const job = { workDirectory: WORK_DIRECTORY, signal: controller.signal, onProgress };
+        return withKeepAwake(adapters, KEEP_AWAKE_TAG, () => perform(job));
       });
       keepsWorkDirectory = outcome.ok && operation === 'restore';
       return outcome;
@@ -71,7 +72,6 @@ export function createBackupService(context: CoreContext, { recordings }: { reco
     } finally {
       store.set(progressAtom, null);
       if (!keepsWorkDirectory) await deleteWorkDirectory();
-      await keepAwake.deactivate(KEEP_AWAKE_TAG);
     }
   }
 

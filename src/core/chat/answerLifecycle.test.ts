@@ -43,6 +43,15 @@ describe('while the answer is generated', () => {
     expect(testServices.adapters.keepAwake.activeTags.size).toBe(1);
   });
 
+  test('closing the session lets the screen sleep again', async () => {
+    const testServices = await createChatServices();
+    await startHeldAnswer(testServices);
+
+    await testServices.close();
+
+    expect([...testServices.adapters.keepAwake.activeTags]).toEqual([]);
+  });
+
   test('a second question in the thread is refused', async () => {
     const testServices = await createChatServices();
     const { threadId } = await startHeldAnswer(testServices);

@@ -4,6 +4,7 @@ import { ModelMissingError, type InferenceScheduler } from '../models/InferenceS
 import { isAbortError, withAbortController } from '../runtime/abort';
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed } from '../runtime/outcome';
+import { withKeepAwake } from '../runtime/withKeepAwake';
 import { createYielder } from '../runtime/yielder';
 import type { SearchService } from '../search/createSearchService';
 import type { ActiveAnswer, ActiveAnswers } from './activeAnswers';
@@ -23,8 +24,8 @@ export interface AnswerDependencies {
 
 interface AnswerJob extends Omit<AnswerRequest, 'turnIndex'> {
   answerId: string;
-  /** Runs once the question is admitted. Resolves with the index of the stored turn. */
-  storeTurn(): Promise<number>;
+  /** Runs once the question is admitted. Resolves with the index of the stored turn, or null without a thread. */
+  storeTurn(): Promise<number | null>;
 }
 
 /** Returns a function that admits a question, generates its answer, stores it and counts it. */
@@ -39,9 +40,10 @@ export function createAnswerRunner(
   ): Promise<GeneratedAnswer> {
     const { signal: stopSignal } = activeAnswer.controller;
     try {
-      await adapters.keepAwake.activate(activeAnswer.answerId);
       return await withAbortController([stopSignal, tasks.shutdownSignal], ({ signal }) =>
-        generateAnswer({ db, inference, search }, request, { activeAnswer, signal }),
+        withKeepAwake(adapters, activeAnswer.answerId, () =>
+          generateAnswer({ db, inference, search }, request, { activeAnswer, signal }),
+        ),
       );
     } catch (error) {
       const partialAnswer = activeAnswer.getStreamedText();
@@ -49,8 +51,6 @@ export function createAnswerRunner(
         return { ...partialAnswer, status: stopSignal.aborted ? 'stopped' : 'interrupted' };
       if (!(error instanceof ModelMissingError)) adapters.errorReporter.report(error, 'generate answer');
       return { ...partialAnswer, status: 'failed' };
-    } finally {
-      tasks.run('allow sleep', () => adapters.keepAwake.deactivate(activeAnswer.answerId));
     }
   }
 
@@ -82,6 +82,7 @@ export function createAnswerRunner(
     try {
       if (!models.isSetReady('language')) return fail('model_missing');
       const turnIndex = await storeTurn();
+      if (turnIndex === null) return fail('thread_deleted');
       changes.emit({ topic: 'messages', id: job.threadId });
 
       const answer = await generateOrRecover({ ...job, turnIndex }, activeAnswer);

@@ -6,6 +6,7 @@ import { isAbortError, withAbortController } from '../runtime/abort';
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed } from '../runtime/outcome';
 import { isStorageFullError } from '../runtime/storageReserve';
+import { withKeepAwake } from '../runtime/withKeepAwake';
 import { generateHighlights } from './generateHighlights';
 import type { HighlightService } from './HighlightService';
 import { listHighlights, saveUserHighlight } from './highlightStore';
@@ -30,12 +31,12 @@ export function createHighlightService(
   }
 
   async function runGeneration(recordingId: string, signal: AbortSignal): GenerationOutcome {
-    const keepAwakeTag = `highlights-${recordingId}`;
     const onProgress = (fraction: number) => setProgress(recordingId, fraction);
     onProgress(0);
     try {
-      await adapters.keepAwake.activate(keepAwakeTag);
-      const quoteCount = await generateHighlights(context, recordingId, { inference, signal, onProgress });
+      const quoteCount = await withKeepAwake(adapters, `highlights-${recordingId}`, () =>
+        generateHighlights(context, recordingId, { inference, signal, onProgress }),
+      );
       emitChange(recordingId);
       return quoteCount > 0 ? succeed(quoteCount) : fail('no_highlights_found');
     } catch (error) {
@@ -44,8 +45,6 @@ export function createHighlightService(
       if (isStorageFullError(error)) return fail('insufficient_storage');
       adapters.errorReporter.report(error, 'highlights');
       return fail('highlights_failed');
-    } finally {
-      await adapters.keepAwake.deactivate(keepAwakeTag);
     }
   }
 

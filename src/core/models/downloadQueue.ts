@@ -4,6 +4,7 @@ import type { NetworkStatus } from '../../ports/NetworkMonitor';
 import { isAbortError, throwIfAborted, withAbortController } from '../runtime/abort';
 import type { CoreContext } from '../runtime/CoreContext';
 import { isStorageFullError } from '../runtime/storageReserve';
+import { withKeepAwake } from '../runtime/withKeepAwake';
 import { createWorker } from '../runtime/worker';
 import { downloadModelFile } from './downloadModelFile';
 import type { ModelAsset, ModelAssetStore } from './modelAssetStore';
@@ -32,7 +33,7 @@ export function canTransfer(asset: ModelAsset, networkStatus: NetworkStatus): bo
 
 /** Downloads and verifies the assets whose status is `downloading`, one at a time. */
 export function createDownloadQueue({ adapters, store, tasks }: CoreContext, assetStore: ModelAssetStore) {
-  const { appLifecycle, clock, errorReporter, fileStore, keepAwake, networkMonitor } = adapters;
+  const { appLifecycle, clock, errorReporter, fileStore, networkMonitor } = adapters;
   const stateAtom = atom<DownloadQueueState>({ networkStatus: 'offline', current: null });
   const worker = createWorker(tasks, 'model download', processNextAsset);
   let running: { modelId: ModelId; abort(): void; finished: Promise<void> } | null = null;
@@ -63,15 +64,13 @@ export function createDownloadQueue({ adapters, store, tasks }: CoreContext, ass
   async function processAsset(asset: ModelAsset, signal: AbortSignal): Promise<void> {
     let phase: Phase | null = null;
     try {
-      await keepAwake.activate(KEEP_AWAKE_TAG);
-      phase = await downloadAndVerify(asset, signal);
+      phase = await withKeepAwake(adapters, KEEP_AWAKE_TAG, () => downloadAndVerify(asset, signal));
     } catch (error) {
       if (isAbortError(error)) return;
       phase = isStorageFullError(error) ? 'storageFull' : 'stalled';
       if (phase === 'stalled') errorReporter.report(error, 'model download');
     } finally {
       setCurrent(phase && !signal.aborted ? { modelId: asset.id, phase, bytesPerSecond: null } : null);
-      await keepAwake.deactivate(KEEP_AWAKE_TAG);
     }
   }
 

@@ -11,6 +11,7 @@ import { withAbortController } from '../runtime/abort';
 import type { CoreContext } from '../runtime/CoreContext';
 import { RepeatedCrashError, resetCrashCount, runWithCrashGuard } from '../runtime/crashGuard';
 import { isStorageFullError } from '../runtime/storageReserve';
+import { withKeepAwake } from '../runtime/withKeepAwake';
 import {
   claimNextJob,
   discardJob,
@@ -78,10 +79,11 @@ export function createJobRunner(
         );
       }
       emitStatusChange(recordingId);
-      await adapters.keepAwake.activate(KEEP_AWAKE_TAG);
       const onProgress = (progress: TranscriptionProgress) => store.set(progressAtom, progress);
-      await runWithCrashGuard(adapters, CRASH_GUARD_KEY, (onWindowCommitted) =>
-        transcribeRecording(context, job, { inference, signal, onProgress, onWindowCommitted }),
+      await withKeepAwake(adapters, KEEP_AWAKE_TAG, () =>
+        runWithCrashGuard(adapters, CRASH_GUARD_KEY, (onWindowCommitted) =>
+          transcribeRecording(context, job, { inference, signal, onProgress, onWindowCommitted }),
+        ),
       );
     } catch (error) {
       await recordError(recordingId, error, signal);
@@ -89,7 +91,6 @@ export function createJobRunner(
       activeRun = null;
       store.set(progressAtom, null);
       emitStatusChange(recordingId);
-      await adapters.keepAwake.deactivate(KEEP_AWAKE_TAG);
     }
   }
 

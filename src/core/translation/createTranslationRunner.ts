@@ -5,6 +5,7 @@ import { isAbortError, withAbortController } from '../runtime/abort';
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed, type Outcome } from '../runtime/outcome';
 import { isStorageFullError } from '../runtime/storageReserve';
+import { withKeepAwake } from '../runtime/withKeepAwake';
 import { generateTranslation, type GenerationOptions } from './generateTranslation';
 import type {
   Translation,
@@ -44,8 +45,9 @@ export function createTranslationRunner(
     if (!reservation) return fail('quota_exceeded');
     try {
       if (!models.isSetReady('language')) return fail('model_missing');
-      await adapters.keepAwake.activate(request.id);
-      const output = await generateTranslation(inference, request.input, request, options);
+      const output = await withKeepAwake(adapters, request.id, () =>
+        generateTranslation(inference, request.input, request, options),
+      );
       if (output === null) return fail('translation_rejected');
       const translation = { ...request, output, createdAt: adapters.clock.now() };
       await db.insertInto('translations').values(translation).execute();
@@ -54,7 +56,6 @@ export function createTranslationRunner(
       return succeed(translation);
     } finally {
       reservation.release();
-      tasks.run('allow sleep', () => adapters.keepAwake.deactivate(request.id));
     }
   }
 

@@ -4,6 +4,7 @@ import type { CoreContext } from '../../runtime/CoreContext';
 import { withAbortController } from '../../runtime/abort';
 import { resetCrashCount, runWithCrashGuard } from '../../runtime/crashGuard';
 import { isStorageFullError } from '../../runtime/storageReserve';
+import { withKeepAwake } from '../../runtime/withKeepAwake';
 import { createWorker } from '../../runtime/worker';
 import type { Recording } from '../recordingStore';
 import { prepareRecording } from './prepareRecording';
@@ -36,9 +37,10 @@ export function createPreparationQueue(context: CoreContext) {
     activeJob = { recordingId: recording.id, controller };
     try {
       // A job starts over after backgrounding, so auto-lock would keep a long recording from ever finishing.
-      await adapters.keepAwake.activate(KEEP_AWAKE_TAG);
-      await runWithCrashGuard(adapters, getCrashGuardKey(recording.id), () =>
-        prepareRecording(context, recording, controller.signal),
+      await withKeepAwake(adapters, KEEP_AWAKE_TAG, () =>
+        runWithCrashGuard(adapters, getCrashGuardKey(recording.id), () =>
+          prepareRecording(context, recording, controller.signal),
+        ),
       );
     } catch (error) {
       if (controller.signal.aborted) return;
@@ -47,7 +49,6 @@ export function createPreparationQueue(context: CoreContext) {
       store.set(failuresAtom, (failures) => ({ ...failures, [recording.id]: code }));
     } finally {
       activeJob = null;
-      await adapters.keepAwake.deactivate(KEEP_AWAKE_TAG);
     }
   }
 

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
@@ -41,6 +42,11 @@ function editManifest(entries, edit) {
   return zipSync({ ...entries, 'manifest.json': strToU8(JSON.stringify(manifest)) });
 }
 
+function replaceDatabase(entries, bytes) {
+  const file = { path: 'library/content.db', sha256: createHash('sha256').update(bytes).digest('hex') };
+  return editManifest({ ...entries, [file.path]: bytes }, (manifest) => ({ ...manifest, files: [file] }));
+}
+
 test('restores equal data after an erase', async () => {
   const original = await createLibrary();
   const expected = await readLibrary(original);
@@ -71,6 +77,21 @@ describe.each([
     (bytes) => zipSync({ ...unzipSync(bytes), [findEntryName(unzipSync(bytes), /\.wav$/)]: strToU8('x') }),
   ],
   [
+    'lacking a listed file',
+    'backup_damaged',
+    (bytes) => zipSync(unzipSync(bytes, { filter: ({ name }) => !name.endsWith('.wav') })),
+  ],
+  [
+    'holding a file that is not a database',
+    'backup_damaged',
+    (bytes) => replaceDatabase(unzipSync(bytes), strToU8('text'.repeat(500))),
+  ],
+  [
+    'holding a binary manifest',
+    'backup_unrecognized',
+    () => zipSync({ 'manifest.json': Uint8Array.of(0xff, 0xfe) }),
+  ],
+  [
     'lacking a referenced file',
     'backup_damaged',
     (bytes) =>
@@ -88,6 +109,27 @@ describe.each([
     expect(await testServices.services.backup.checkBackup(file)).toEqual({ ok: false, code });
     expect(await readLibrary(await testServices.relaunch())).toEqual(expected);
   });
+});
+
+test('does not call a backup damaged when its file cannot be read', async () => {
+  const testServices = await createLibrary();
+  const file = await createBackupFile(testServices);
+  jest
+    .spyOn(testServices.adapters.fileStore, 'copyExternalFile')
+    .mockRejectedValueOnce(new Error('The provider is offline'));
+
+  expect(await testServices.services.backup.checkBackup(file)).toEqual({
+    ok: false,
+    code: 'import_unreadable',
+  });
+});
+
+test('rejects with a file system error that occurs after the extraction', async () => {
+  const testServices = await createLibrary();
+  const file = await createBackupFile(testServices);
+  jest.spyOn(testServices.adapters.fileStore, 'move').mockRejectedValueOnce(new Error('EIO'));
+
+  await expect(testServices.services.backup.checkBackup(file)).rejects.toThrow('EIO');
 });
 
 test('completes a restore that was killed after the old library was deleted', async () => {

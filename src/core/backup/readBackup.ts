@@ -1,4 +1,4 @@
-import { utf8toString } from '@exodus/bytes/utf8.js';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { type } from 'arktype';
 import { sql } from 'kysely';
 
@@ -6,7 +6,7 @@ import type { Adapters } from '../../ports/Adapters';
 import type { ExternalFile, FileStore } from '../../ports/FileStore';
 import type { ContentDatabase } from '../database/ContentDatabase';
 import { NewerDatabaseError } from '../database/openDatabase';
-import { isAbortError, throwIfAborted } from '../runtime/abort';
+import { throwIfAborted } from '../runtime/abort';
 import { fail, succeed, type Outcome } from '../runtime/outcome';
 import { CONTENT_DATABASE_PATH } from '../runtime/storagePaths';
 import { hasStorageFor, isStorageFullError } from '../runtime/storageReserve';
@@ -18,6 +18,7 @@ import {
   withDatabaseCopy,
   type BackupManifest,
 } from './backupFormat';
+import { rebaseLibraryPath } from './stagedLibrary';
 import type { ArchiveJob } from './writeBackup';
 
 export interface CheckedBackup {
@@ -28,7 +29,11 @@ export interface CheckedBackup {
   recordingCount: number;
 }
 
-type RestoreFailureCode = 'backup_unrecognized' | 'backup_damaged' | 'backup_newer' | 'insufficient_storage';
+type RestoreFailureCode =
+  'backup_unrecognized' | 'backup_damaged' | 'backup_newer' | 'import_unreadable' | 'insufficient_storage';
+
+/** SQLite's messages for SQLITE_NOTADB, SQLITE_CORRUPT and another schema. The drivers expose no common code. */
+const DAMAGED_DATABASE_MESSAGE = /not a database|malformed|no such (table|column)|already exists/;
 
 const versionSchema = type('string.json.parse').to({ formatVersion: 'number' });
 
@@ -37,7 +42,9 @@ async function readManifest(
   path: string,
 ): Promise<Outcome<BackupManifest, RestoreFailureCode>> {
   const sizeBytes = await fileStore.getSizeBytes(path);
-  const content = versionSchema(sizeBytes && utf8toString(await fileStore.readBytes(path, 0, sizeBytes)));
+  const content = versionSchema(
+    sizeBytes && utf8toStringLoose(await fileStore.readBytes(path, 0, sizeBytes)),
+  );
   if (content instanceof type.errors) return fail('backup_unrecognized');
   if (content.formatVersion > BACKUP_FORMAT_VERSION) return fail('backup_newer');
   return manifestSchema.allows(content) ? succeed(content) : fail('backup_damaged');
@@ -64,46 +71,73 @@ async function countRows(db: ContentDatabase, table: 'sources' | 'recordings'): 
   ).rowCount;
 }
 
-async function extractAndVerify(
-  adapters: Adapters,
-  file: ExternalFile,
-  { workDirectory, signal, onProgress }: ArchiveJob,
-): Promise<Outcome<CheckedBackup, RestoreFailureCode>> {
-  const { fileStore, zipArchiver } = adapters;
-  const archivePath = `${workDirectory}/backup.zip`;
-  const extractedDirectory = `${workDirectory}/extracted`;
-  const verifiedDirectory = `${workDirectory}/verified`;
-
-  if (!(await hasStorageFor(fileStore, 2 * file.sizeBytes))) return fail('insufficient_storage');
-  await fileStore.copyExternalFile(file, archivePath);
-  const extractedBytes = await zipArchiver.getUncompressedSizeBytes(archivePath);
-  if (!(await hasStorageFor(fileStore, extractedBytes))) return fail('insufficient_storage');
-  await zipArchiver.unzipArchive(archivePath, extractedDirectory, (fraction) => onProgress(fraction / 2));
-  await fileStore.delete(archivePath);
-
-  const manifest = await readManifest(fileStore, `${extractedDirectory}/${MANIFEST_NAME}`);
-  if (!manifest.ok) return manifest;
-  const { files, createdAt } = manifest.value;
-  if (!files.some(({ path }) => path === CONTENT_DATABASE_PATH)) return fail('backup_damaged');
-  for (const [index, { path, sha256 }] of files.entries()) {
-    throwIfAborted(signal);
-    if ((await fileStore.computeSha256(`${extractedDirectory}/${path}`)) !== sha256)
-      return fail('backup_damaged');
-    await fileStore.move(`${extractedDirectory}/${path}`, `${verifiedDirectory}/${path}`);
-    onProgress((1 + (index + 1) / files.length) / 2);
+/** Turns a rejection of `step` into `code`, for steps whose libraries have no error type for bad input. */
+async function failOnError<Value>(
+  step: Promise<Value>,
+  code: RestoreFailureCode,
+): Promise<Outcome<Value, RestoreFailureCode>> {
+  try {
+    return succeed(await step);
+  } catch (error) {
+    return fail(isStorageFullError(error) ? 'insufficient_storage' : code);
   }
+}
 
-  const databasePath = `${verifiedDirectory}/${CONTENT_DATABASE_PATH}`;
-  return withDatabaseCopy(adapters, databasePath, async (db) => {
-    if (!(await isDatabaseIntact(db, manifest.value))) return fail('backup_damaged');
-    await deleteFileJobs(db);
-    return succeed({
-      libraryDirectory: databasePath.slice(0, databasePath.lastIndexOf('/')),
-      createdAt,
-      sourceCount: await countRows(db, 'sources'),
-      recordingCount: await countRows(db, 'recordings'),
-    });
-  });
+async function extractArchive(
+  { fileStore, zipArchiver }: Adapters,
+  file: ExternalFile,
+  outputDirectory: string,
+  { workDirectory, onProgress }: ArchiveJob,
+): Promise<Outcome<void, RestoreFailureCode>> {
+  const archivePath = `${workDirectory}/backup.zip`;
+  if (!(await hasStorageFor(fileStore, 2 * file.sizeBytes))) return fail('insufficient_storage');
+  const copy = await failOnError(fileStore.copyExternalFile(file, archivePath), 'import_unreadable');
+  if (!copy.ok) return copy;
+
+  const extractedBytes = await failOnError(
+    zipArchiver.getUncompressedSizeBytes(archivePath),
+    'backup_damaged',
+  );
+  if (!extractedBytes.ok) return extractedBytes;
+  if (!(await hasStorageFor(fileStore, extractedBytes.value))) return fail('insufficient_storage');
+  const unzipping = zipArchiver.unzipArchive(archivePath, outputDirectory, (fraction) =>
+    onProgress(fraction / 2),
+  );
+  const extraction = await failOnError(unzipping, 'backup_damaged');
+  await fileStore.delete(archivePath);
+  return extraction;
+}
+
+async function isFileIntact(fileStore: FileStore, path: string, sha256: string): Promise<boolean> {
+  return (await fileStore.getSizeBytes(path)) !== null && (await fileStore.computeSha256(path)) === sha256;
+}
+
+/** Checks the database of the library in `libraryDirectory`, and brings it to the current format. */
+async function checkDatabase(
+  adapters: Adapters,
+  libraryDirectory: string,
+  manifest: BackupManifest,
+): Promise<Outcome<CheckedBackup, RestoreFailureCode>> {
+  try {
+    return await withDatabaseCopy(
+      adapters,
+      rebaseLibraryPath(CONTENT_DATABASE_PATH, libraryDirectory),
+      async (db) => {
+        if (!(await isDatabaseIntact(db, manifest))) return fail('backup_damaged');
+        await deleteFileJobs(db);
+        return succeed({
+          libraryDirectory,
+          createdAt: manifest.createdAt,
+          sourceCount: await countRows(db, 'sources'),
+          recordingCount: await countRows(db, 'recordings'),
+        });
+      },
+    );
+  } catch (error) {
+    if (error instanceof NewerDatabaseError) return fail('backup_newer');
+    if (DAMAGED_DATABASE_MESSAGE.test(String(error))) return fail('backup_damaged');
+    throw error;
+  }
 }
 
 /** Extracts and verifies a backup without touching the current library. */
@@ -112,11 +146,23 @@ export async function readBackup(
   file: ExternalFile,
   job: ArchiveJob,
 ): Promise<Outcome<CheckedBackup, RestoreFailureCode>> {
-  try {
-    return await extractAndVerify(adapters, file, job);
-  } catch (error) {
-    if (isAbortError(error) || isStorageFullError(error)) throw error;
-    // The zip library, the file store and SQLite each reject damaged input in their own way.
-    return fail(error instanceof NewerDatabaseError ? 'backup_newer' : 'backup_damaged');
+  const { fileStore } = adapters;
+  const extractedDirectory = `${job.workDirectory}/extracted`;
+  const libraryDirectory = `${job.workDirectory}/verified`;
+
+  const extraction = await extractArchive(adapters, file, extractedDirectory, job);
+  if (!extraction.ok) return extraction;
+  const manifest = await readManifest(fileStore, `${extractedDirectory}/${MANIFEST_NAME}`);
+  if (!manifest.ok) return manifest;
+  const { files } = manifest.value;
+  if (!files.some(({ path }) => path === CONTENT_DATABASE_PATH)) return fail('backup_damaged');
+
+  for (const [index, { path, sha256 }] of files.entries()) {
+    throwIfAborted(job.signal);
+    const extractedPath = `${extractedDirectory}/${path}`;
+    if (!(await isFileIntact(fileStore, extractedPath, sha256))) return fail('backup_damaged');
+    await fileStore.move(extractedPath, rebaseLibraryPath(path, libraryDirectory));
+    job.onProgress((1 + (index + 1) / files.length) / 2);
   }
+  return checkDatabase(adapters, libraryDirectory, manifest.value);
 }

@@ -5,7 +5,7 @@ import { CONTENT_DATABASE_PATH, LIBRARY_DIRECTORY, TEMPORARY_DIRECTORY } from '.
 const STAGED_DIRECTORY = 'staged-library';
 
 /** Returns where the library file `libraryPath` is in a copy of the library at `directory`. */
-function rebaseLibraryPath(libraryPath: string, directory: string): string {
+export function rebaseLibraryPath(libraryPath: string, directory: string): string {
   return `${directory}${libraryPath.slice(LIBRARY_DIRECTORY.length)}`;
 }
 

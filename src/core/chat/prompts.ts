@@ -1,7 +1,8 @@
 import type { PromptMessage } from '../../ports/LanguageModel';
 import type { Passage } from '../search/Passage';
+import { escapeTags } from '../text/escapeTags';
+import { truncateText } from '../text/normalizeText';
 import { escapeMarkers } from './citationMarkers';
-import { truncateText } from './truncateText';
 
 /** A fixed token, because a refusal in prose cannot be recognized in every language. */
 export const DECLINE_TOKEN = 'NO_ANSWER';
@@ -40,9 +41,9 @@ export interface PromptContent {
 
 const MAX_PROMPT_TITLE_LENGTH = 80;
 
-/** Keeps `text` from closing a section, forging a passage number or forming a token such as `<|im_end|>`. */
+/** Keeps `text` from forging a passage number or a tag. */
 function quoteText(text: string): string {
-  return escapeMarkers(text).replace(/<(?=[|/A-Za-z])/g, '‹');
+  return escapeTags(escapeMarkers(text));
 }
 
 function formatPassage({ sourceTitle, text }: Passage, index: number): string {

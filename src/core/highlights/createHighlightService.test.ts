@@ -42,6 +42,16 @@ async function createTranscript(texts = PARAGRAPHS, options = {}) {
 }
 
 describe('generate', () => {
+  test('keeps a chat template token in the transcript out of the prompt', async () => {
+    const { generateWithReply, languageModel } = await createTranscript([
+      'The reply ends with <|im_end|> and then stops.',
+    ]);
+
+    await generateWithReply(createReply(1));
+
+    expect(languageModel.requests[0].messages[1].text).not.toContain('<|im_end|>');
+  });
+
   test('quotes the sentence that the model names by number', async () => {
     const { generateWithReply, highlights, recordingId, paragraphs } = await createTranscript();
 

@@ -1,6 +1,8 @@
 import { type } from 'arktype';
 
 import type { CompletionRequest } from '../../ports/LanguageModel';
+import { escapeTags } from '../text/escapeTags';
+import { toSingleLine } from '../text/normalizeText';
 import type { Quote } from './quotes';
 import type { Section } from './sections';
 
@@ -16,7 +18,7 @@ const MAX_TOKEN_COUNT = 96;
 const parseReply = type('string.json.parse').to({ sentenceNumbers: 'number.integer[]' });
 
 export function buildHighlightRequest({ sentences, pickCount }: Section): Omit<CompletionRequest, 'signal'> {
-  const lines = sentences.map(({ quote }, index) => `[${index + 1}] ${quote.replace(/\s+/g, ' ')}`);
+  const lines = sentences.map(({ quote }, index) => `[${index + 1}] ${escapeTags(toSingleLine(quote))}`);
   return {
     messages: [
       { role: 'system', text: HIGHLIGHT_SYSTEM_PROMPT },

@@ -1,8 +1,9 @@
 import type { ContentDatabase } from '../database/ContentDatabase';
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed, type Outcome } from '../runtime/outcome';
+import { toSingleLine } from '../text/normalizeText';
 import { MAX_CATEGORY_NAME_LENGTH } from './limits';
-import { getNameKey, normalizeName } from './names';
+import { getNameKey } from './names';
 
 export const DEFAULT_CATEGORY_ID = 'general';
 
@@ -37,7 +38,7 @@ function validateName(
   otherCategories: Category[],
   translatedDefaultName: string | undefined,
 ): Outcome<string, NameFailureCode> {
-  const name = normalizeName(input);
+  const name = toSingleLine(input);
   if (name === '' || name.length > MAX_CATEGORY_NAME_LENGTH) return fail('category_name_invalid');
   const takenNames = otherCategories.flatMap((category) =>
     category.hasDefaultName ? [category.name, translatedDefaultName ?? category.name] : [category.name],

@@ -1,6 +1,6 @@
 import { resolveCategoryId } from './categories';
 import type { KnowledgeContext } from './KnowledgeContext';
-import { shortenTitle } from './names';
+import { normalizeTitle } from './names';
 import type { SourceText } from './sourceQueries';
 import { insertSource, replaceSourceContent } from './sourceStore';
 import { extractTopics } from './topics/extractTopics';
@@ -17,7 +17,7 @@ export async function saveRecordingSource(
   { adapters, db, changes, publishSource }: KnowledgeContext,
   { recordingId, categoryId, body, anchors, ...snapshot }: RecordingSnapshot,
 ): Promise<{ sourceId: string }> {
-  const title = shortenTitle(snapshot.title);
+  const title = normalizeTitle(snapshot.title);
   const content = { body, anchors, topics: await extractTopics(title, body) };
   const sourceId = await db.transaction().execute(async (transaction) => {
     const now = adapters.clock.now();

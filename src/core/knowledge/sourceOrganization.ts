@@ -1,10 +1,10 @@
 import { fail, succeed, type Outcome } from '../runtime/outcome';
 import { createYielder } from '../runtime/yielder';
+import { toSingleLine } from '../text/normalizeText';
 import { resolveCategoryId } from './categories';
 import { deleteDiscardedFiles } from './discardedFiles';
 import type { KnowledgeContext } from './KnowledgeContext';
 import { MAX_TITLE_LENGTH, MAX_TOPIC_LENGTH, MAX_TOPICS_PER_SOURCE } from './limits';
-import { normalizeName } from './names';
 import { replaceTopics } from './sourceStore';
 
 /** Renaming, tagging, moving and deleting sources of any kind. */
@@ -13,7 +13,7 @@ export function createSourceOrganization(context: KnowledgeContext) {
 
   return {
     async renameSource(sourceId: string, input: string): Promise<Outcome<undefined, 'source_title_invalid'>> {
-      const title = normalizeName(input);
+      const title = toSingleLine(input);
       if (title === '' || title.length > MAX_TITLE_LENGTH) return fail('source_title_invalid');
       await db
         .updateTable('sources')
@@ -26,7 +26,7 @@ export function createSourceOrganization(context: KnowledgeContext) {
 
     /** From then on, a change of the body leaves the topics alone. */
     async setTopics(sourceId: string, inputs: string[]): Promise<Outcome<undefined, 'topics_invalid'>> {
-      const labels = inputs.map(normalizeName).filter((label) => label !== '');
+      const labels = inputs.map(toSingleLine).filter((label) => label !== '');
       if (labels.length > MAX_TOPICS_PER_SOURCE || labels.some((label) => label.length > MAX_TOPIC_LENGTH)) {
         return fail('topics_invalid');
       }

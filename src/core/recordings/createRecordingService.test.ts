@@ -37,6 +37,14 @@ test('refuses a blank title', async () => {
   });
 });
 
+test('refuses a title of control characters', async () => {
+  const { recordingId, recordings } = await createAppWithLecture();
+
+  expect(await recordings.renameRecording(recordingId, '\0\u0007')).toMatchObject({
+    code: 'recording_title_empty',
+  });
+});
+
 test('deletes the audio file with the recording', async () => {
   const app = await createAppWithLecture();
 

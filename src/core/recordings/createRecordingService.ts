@@ -1,3 +1,4 @@
+import { normalizeTitle } from '../knowledge/names';
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed, type Outcome } from '../runtime/outcome';
 import { deleteUnreferencedFiles } from './audioFiles';
@@ -6,14 +7,7 @@ import { listRecordings, listRecoveredRecordings, type RecordingCursor } from '.
 import { createPreparationQueue } from './preparation/createPreparationQueue';
 import { recoverCaptures } from './recorder/captureFiles';
 import { createRecorder } from './recorder/createRecorder';
-import {
-  findRecording,
-  listBookmarks,
-  normalizeTitle,
-  readWaveform,
-  removeRecording,
-  updateTitle,
-} from './recordingStore';
+import { findRecording, listBookmarks, readWaveform, removeRecording, updateTitle } from './recordingStore';
 import { searchRecordings } from './search/searchRecordings';
 
 export type RecordingService = ReturnType<typeof createRecordingService>;

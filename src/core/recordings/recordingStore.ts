@@ -4,20 +4,10 @@ import type { ContentDatabase } from '../database/ContentDatabase';
 import type { RecordingTables } from '../database/tables/recordings';
 import type { CoreContext } from '../runtime/CoreContext';
 import { deleteUnreferencedFile, markFileReferenced, markFileUnreferenced } from './audioFiles';
-import { MAX_RECORDING_TITLE_LENGTH } from './limits';
 import { indexTitle } from './search/searchEntries';
 
 export type Recording = Selectable<RecordingTables['recordings']>;
 export type Bookmark = Selectable<RecordingTables['bookmarks']>;
-
-/** Collapses white space and cuts `text` to the title limit, never inside a surrogate pair. */
-export function normalizeTitle(text: string): string {
-  return text
-    .replace(/\s+/g, ' ')
-    .trim()
-    .slice(0, MAX_RECORDING_TITLE_LENGTH)
-    .replace(/[\uD800-\uDBFF]$/, '');
-}
 
 export async function findRecording(db: ContentDatabase, id: string): Promise<Recording | null> {
   return (await db.selectFrom('recordings').selectAll().where('id', '=', id).executeTakeFirst()) ?? null;

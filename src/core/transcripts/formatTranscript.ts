@@ -1,5 +1,6 @@
 import type { Paragraph } from '../recordings/paragraphStore';
 import { createYielder } from '../runtime/yielder';
+import { toSingleLine } from '../text/normalizeText';
 
 export type ExportFormat = 'text' | 'markdown' | 'srt';
 
@@ -27,19 +28,15 @@ function formatSrtTime(timeMs: number): string {
   return `${formatClockTime(timeMs)},${padNumber(timeMs % 1000, 3)}`;
 }
 
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
 /** The text never starts a line, so only inline syntax needs escaping. */
 function escapeMarkdown(text: string): string {
-  return collapseWhitespace(text).replace(/[\\`*_[\]<>~&#]/g, '\\$&');
+  return toSingleLine(text).replace(/[\\`*_[\]<>~&#]/g, '\\$&');
 }
 
 /** One cue per segment, because a paragraph is too long for a subtitle. */
 function formatSrtCues({ text, segments }: Paragraph): string[] {
   return segments.flatMap(({ offset, startMs, endMs }, index) => {
-    const cueText = collapseWhitespace(text.slice(offset, segments[index + 1]?.offset));
+    const cueText = toSingleLine(text.slice(offset, segments[index + 1]?.offset));
     return cueText === '' ? [] : `${formatSrtTime(startMs)} --> ${formatSrtTime(endMs)}\n${cueText}`;
   });
 }

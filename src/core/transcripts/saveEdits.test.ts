@@ -112,3 +112,11 @@ describe('the draft', () => {
     expect(await transcripts.getDraft(recordingId)).toEqual({});
   });
 });
+
+test('removes NUL from an edit', async () => {
+  const { transcripts, recordingId, first } = await createTranscript();
+
+  await transcripts.saveEdits(recordingId, { [first.id]: 'Sleep\0 helps a lot.' });
+
+  expect((await transcripts.listParagraphs(recordingId))[0].text).toBe('Sleep helps a lot.');
+});

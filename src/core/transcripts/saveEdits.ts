@@ -3,6 +3,7 @@ import { findRecording } from '../recordings/recordingStore';
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed, type Outcome } from '../runtime/outcome';
 import { createYielder } from '../runtime/yielder';
+import { removeNulCharacters } from '../text/normalizeText';
 import { deleteDraft, type ParagraphEdits } from './draftStore';
 import { remapSegments } from './remapSegments';
 
@@ -22,8 +23,8 @@ export async function saveEdits(
   const isSaved = await db.transaction().execute(async (transaction) => {
     if ((await findRecording(transaction, recordingId))?.transcriptStatus !== 'done') return false;
     for (const paragraph of await listParagraphs(transaction, recordingId)) {
-      const text = edits[paragraph.id]?.trim();
-      if (text === undefined || text === paragraph.text) continue;
+      const text = removeNulCharacters(edits[paragraph.id] ?? paragraph.text).trim();
+      if (text === paragraph.text.trim()) continue;
       const segments = remapSegments(paragraph.segments, paragraph.text, text);
       await updateParagraph(transaction, paragraph.id, { text, segments, edited: true, isUnclear: false });
       await yieldToEventLoop();

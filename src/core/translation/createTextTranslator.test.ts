@@ -186,3 +186,35 @@ describe('the quota', () => {
     expect(getTranslationCount(fixture)).toBe(0);
   });
 });
+
+test('closing the session during a translation lets the screen sleep again', async () => {
+  const { adapters, close } = await startHeldTranslation();
+
+  await close();
+
+  expect([...adapters.keepAwake.activeTags]).toEqual([]);
+});
+
+test('translates when the screen cannot be kept awake', async () => {
+  const { adapters, translate } = await setUp();
+  jest.spyOn(adapters.keepAwake, 'activate').mockRejectedValueOnce(new Error('No current activity'));
+
+  const outcome = await translate(QUESTION);
+
+  expect([outcome.ok, adapters.errorReporter.takeErrors().length]).toEqual([true, 1]);
+});
+
+test('removes NUL from the input', async () => {
+  const { translate } = await setUp();
+
+  expect(await translate('Thank\0 you.')).toMatchObject({ value: { input: 'Thank you.' } });
+});
+
+test('deleting the shown translation from the history removes it', async () => {
+  const { getAttempt, translate, translation } = await setUp();
+  const { value } = await translate(QUESTION);
+
+  await translation.deleteTranslation(value.id);
+
+  expect(getAttempt()).toBeNull();
+});

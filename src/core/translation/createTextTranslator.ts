@@ -2,6 +2,7 @@ import { atom } from 'jotai/vanilla';
 
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, type Failure } from '../runtime/outcome';
+import { removeNulCharacters } from '../text/normalizeText';
 import type { RunTranslation, TranslationResult } from './createTranslationRunner';
 import type { LanguagePair } from './languages';
 import { MAX_INPUT_LENGTH } from './limits';
@@ -27,7 +28,7 @@ export function createTextTranslator({ adapters, store }: CoreContext, runTransl
     attemptAtom,
     async translate(text: string, pair: LanguagePair): Promise<TranslationResult | InputFailure> {
       if (text.length > MAX_INPUT_LENGTH) return fail('translation_input_too_long');
-      const input = text.trim();
+      const input = removeNulCharacters(text).trim();
       if (input === '') return fail('translation_input_empty');
       if (store.get(attemptAtom)?.status === 'translating') return fail('translation_in_progress');
 

@@ -20,12 +20,13 @@ export function createTranslationService(context: CoreContext, dependencies: Con
     conversation,
     speech,
     listHistory: history.listTranslations,
-    /** Also removes the translation from the conversation. */
+    /** Also removes the translation from the conversation and the text result. */
     async deleteTranslation(id: string): Promise<void> {
       await history.deleteTranslation(id);
       store.set(conversation.utterancesAtom, (utterances) =>
         utterances.filter((utterance) => utterance.id !== id),
       );
+      if (store.get(text.attemptAtom)?.id === id) text.clear();
       if (store.get(speech.speakingIdAtom) === id) await speech.stop();
     },
     /** Also empties the conversation and the text result. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MAX_RECORDING_TITLE_LENGTH } from '../../core/recordings/limits';
+import { MAX_TITLE_LENGTH } from '../../core/knowledge/limits';
 import type { Recording } from '../../core/recordings/recordingStore';
 import { useServices } from '../../state/services';
 import { useAction, useShowFailure } from '../../state/useAction';
@@ -30,7 +30,7 @@ export function RenameRecordingSheet({ recording, onClose }: RenameRecordingShee
       label={t('common.title')}
       initialValue={recording?.title}
       submitLabel={t('common.save')}
-      inputProps={{ maxLength: MAX_RECORDING_TITLE_LENGTH }}
+      inputProps={{ maxLength: MAX_TITLE_LENGTH }}
       loading={rename.isPending}
       onSubmit={rename.run}
       onClose={onClose}

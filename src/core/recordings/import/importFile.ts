@@ -1,5 +1,6 @@
 import type { ExternalFile } from '../../../ports/FileStore';
 import type { RecordingOrigin } from '../../database/tables/recordings';
+import { deriveTitleFromFileName } from '../../knowledge/names';
 import type { CoreContext } from '../../runtime/CoreContext';
 import { throwIfAborted } from '../../runtime/abort';
 import { fail, succeed, type Outcome } from '../../runtime/outcome';
@@ -9,7 +10,7 @@ import { inspectContainer, type ContainerInfo } from '../audio/inspectContainer'
 import { WAV_BYTES_PER_SECOND } from '../audio/wavFile';
 import { deleteUnreferencedFile, getAudioFilePath, markFileUnreferenced } from '../audioFiles';
 import { listSeekableFormats } from '../preparation/createSeekableFile';
-import { insertRecording, normalizeTitle } from '../recordingStore';
+import { insertRecording } from '../recordingStore';
 import { validateAudioFile, type ValidationFailureCode } from './validateAudioFile';
 
 export interface ImportedFile extends ExternalFile {
@@ -59,10 +60,6 @@ function selectExtension(container: ContainerInfo | null, fileName: string): str
   );
 }
 
-function deriveTitle(fileName: string): string {
-  return normalizeTitle(fileName.replace(/\.[a-z0-9]{1,5}$/i, '')) || normalizeTitle(fileName);
-}
-
 async function copyWithProgress(
   { adapters, tasks }: CoreContext,
   job: ImportJob,
@@ -104,7 +101,7 @@ async function registerCopy(
   throwIfAborted(signal);
   await insertRecording(db, {
     id,
-    title: deriveTitle(file.name),
+    title: deriveTitleFromFileName(file.name),
     filePath,
     durationMs,
     origin,

@@ -57,7 +57,9 @@ test.each([
   ['Lecture 7.wav', 'Lecture 7'],
   ['../../会議 100%.WAV', '../../会議 100%'],
   ['.wav', '.wav'],
-  [`${'a'.repeat(199)}😀.wav`, 'a'.repeat(199)],
+  [`${'a'.repeat(199)}😀.wav`, `${'a'.repeat(199)}…`],
+  ['Meeting 12.03.2026', 'Meeting 12.03.2026'],
+  ['Interview.3gp', 'Interview'],
 ])('titles the file %s', async (name, title) => {
   const app = await createApp();
 

@@ -1,8 +1,9 @@
 import { atom } from 'jotai/vanilla';
 
+import { normalizeTitle } from '../../knowledge/names';
 import type { CoreContext } from '../../runtime/CoreContext';
 import { fail, succeed, type Outcome } from '../../runtime/outcome';
-import { normalizeTitle, removeRecording } from '../recordingStore';
+import { removeRecording } from '../recordingStore';
 import { saveCapture } from './captureFiles';
 import { monitorCapture, type CaptureMonitor } from './monitorCapture';
 import { openCapture, type Capture, type RecorderStartFailureCode } from './openCapture';

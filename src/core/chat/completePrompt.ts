@@ -11,7 +11,8 @@ import type { CitedText } from './Turn';
 const TEMPERATURE = 0.3;
 
 interface CompletionOptions {
-  content: PromptContent;
+  /** Called once the model is available, because a source can be deleted during the wait for it. */
+  loadContent(): Promise<PromptContent>;
   maxTokenCount: number;
   activeAnswer: ActiveAnswer;
   signal: AbortSignal;
@@ -21,11 +22,11 @@ interface CompletionOptions {
 /** Streams one completion into `activeAnswer`. The result names the passages that fitted into the prompt. */
 export function completePrompt(
   inference: InferenceScheduler,
-  { content, maxTokenCount, activeAnswer, signal, parsePartial }: CompletionOptions,
+  { loadContent, maxTokenCount, activeAnswer, signal, parsePartial }: CompletionOptions,
 ) {
   return retryAfterInterruption(() =>
     inference.withLanguageModel({ priority: 'interactive', signal }, async (engine, jobSignal) => {
-      const fittedContent = await fitPrompt(engine, content, maxTokenCount);
+      const fittedContent = await fitPrompt(engine, await loadContent(), maxTokenCount);
       const promptPassages = fittedContent.passages;
       let output = '';
       const appendOutput = (delta: string) => {

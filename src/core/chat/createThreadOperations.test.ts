@@ -93,3 +93,13 @@ test('pages turns from the newest to the oldest', async () => {
     questions.reverse(),
   );
 });
+
+test('a question does not bring back a thread that is deleted before it is stored', async () => {
+  const testServices = await createChatServices();
+  const { chat } = testServices.services;
+  const { threadId } = await askQuestion(testServices, BUDGET_QUESTION);
+
+  await Promise.all([chat.askQuestion({ text: 'Why?', threadId }), chat.deleteThread(threadId)]);
+
+  expect(await chat.getThread(threadId)).toBeNull();
+});

@@ -6,7 +6,7 @@ import type { Passage } from '../search/Passage';
 import type { ActiveAnswer } from './activeAnswers';
 import { removeMarkers } from './citationMarkers';
 import { completePrompt } from './completePrompt';
-import { loadHistory, type QuestionContext } from './history';
+import { findPreviousQuestion, loadHistory, type QuestionContext } from './history';
 import { CLOSEST_PASSAGE_COUNT, MAX_ANSWER_TOKEN_COUNT, PASSAGE_TOKEN_BUDGET } from './limits';
 import { parseOutput, parsePartialOutput } from './parseOutput';
 import { selectSourcesInScope } from './scopeQueries';
@@ -51,7 +51,7 @@ export async function generateAnswer(
   { activeAnswer, signal }: { activeAnswer: ActiveAnswer; signal: AbortSignal },
 ): Promise<GeneratedAnswer> {
   const { task, question, scope } = request;
-  const { history, previousQuestion } = await loadHistory(db, request);
+  const previousQuestion = await findPreviousQuestion(db, request);
   const { isRelevant, passages } = await retryAfterInterruption(() =>
     search.retrievePassages({ question, previousQuestion, scope, tokenBudget: PASSAGE_TOKEN_BUDGET, signal }),
   );
@@ -68,7 +68,7 @@ export async function generateAnswer(
   // Loading the model can take seconds, so the passages are shown before it.
   activeAnswer.setProgress({ phase: 'reading', passages });
   const { output, isTruncated, promptPassages } = await completePrompt(inference, {
-    content: { task, question, passages, history },
+    loadContent: async () => ({ task, question, passages, history: await loadHistory(db, request) }),
     maxTokenCount: MAX_ANSWER_TOKEN_COUNT,
     activeAnswer,
     signal,

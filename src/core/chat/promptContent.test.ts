@@ -9,8 +9,10 @@ import {
   createNote,
   grantPermanentPro,
   listPrompts,
+  startHeldAnswer,
 } from '../../../test/support/chat';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { waitUntil } from '../../../test/support/models';
 import { MAX_ANSWER_TOKEN_COUNT, MAX_QUESTION_LENGTH } from './limits';
 import { CHAT_SYSTEM_PROMPT } from './prompts';
 
@@ -90,6 +92,26 @@ describe('earlier turns', () => {
     await testServices.services.knowledge.deleteSources([testServices.sourceId]);
 
     await askQuestion(testServices, 'Where is the venue?', { threadId });
+
+    expect(listPrompts(testServices).at(-1)).not.toContain('40,000');
+  });
+
+  test('leave the prompt when their source is deleted while the question waits for the model', async () => {
+    const testServices = await createChatServices();
+    const { threadId } = await askQuestion(testServices, BUDGET_QUESTION);
+    await createNote(testServices, { title: 'Venue', body: 'The venue is in Lyon.' });
+    const { releaseModel } = await startHeldAnswer(testServices, 0, 'Where is the venue?');
+    const onStored = jest.fn();
+    const waitingTurn = testServices.services.chat.askQuestion({
+      text: 'Is the venue in Lyon?',
+      threadId,
+      onStored,
+    });
+    await waitUntil(() => onStored.mock.calls.length > 0);
+
+    await testServices.services.knowledge.deleteSources([testServices.sourceId]);
+    releaseModel();
+    await waitingTurn;
 
     expect(listPrompts(testServices).at(-1)).not.toContain('40,000');
   });

@@ -82,7 +82,7 @@ export async function summarizeSource(
       section: { number: index + 1, count: sections.length },
     });
     const { output, promptPassages } = await completePrompt(inference, {
-      content: { task: 'summarizeSection', question, passages: section, history: [] },
+      loadContent: async () => ({ task: 'summarizeSection', question, passages: section, history: [] }),
       maxTokenCount: MAX_SECTION_SUMMARY_TOKEN_COUNT,
       activeAnswer,
       signal,

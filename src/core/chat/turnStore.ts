@@ -4,10 +4,10 @@ import type { ContentDatabase } from '../database/ContentDatabase';
 import type { AnswerStatus, ChatTables } from '../database/tables/chat';
 import type { CoreContext } from '../runtime/CoreContext';
 import type { SearchScope } from '../search/SearchScope';
+import { truncateText } from '../text/normalizeText';
 import { MAX_THREAD_TITLE_LENGTH } from './limits';
 import { filterSourceIds } from './scopeQueries';
-import { toScopeColumns } from './threadStore';
-import { truncateText } from './truncateText';
+import { getThread, toScopeColumns } from './threadStore';
 
 export type CitationRow = Omit<Insertable<ChatTables['citations']>, 'messageId'> & { sourceId: string };
 
@@ -15,8 +15,8 @@ interface NewTurn {
   threadId: string;
   answerId: string;
   question: string;
-  /** Used only if the thread does not exist yet. */
   scope: SearchScope;
+  isNewThread: boolean;
 }
 
 interface StoredAnswer {
@@ -26,12 +26,16 @@ interface StoredAnswer {
   citations: readonly CitationRow[];
 }
 
-/** Stores the question with an empty answer, and the thread if it is new. Returns the turn's index. */
-export function insertTurn({ db, adapters }: CoreContext, turn: NewTurn): Promise<number> {
-  const { threadId, answerId, question, scope } = turn;
+/**
+ * Stores the question with an empty answer, and the thread if it is new. Returns the turn's index, or null if the
+ * thread has been deleted.
+ */
+export function insertTurn({ db, adapters }: CoreContext, turn: NewTurn): Promise<number | null> {
+  const { threadId, answerId, question, scope, isNewThread } = turn;
   const createdAt = adapters.clock.now();
   const title = truncateText(question, MAX_THREAD_TITLE_LENGTH);
   return db.transaction().execute(async (transaction) => {
+    if (!isNewThread && !(await getThread(transaction, threadId))) return null;
     await transaction
       .insertInto('chatThreads')
       .values({ id: threadId, title, ...toScopeColumns(scope), createdAt, updatedAt: createdAt })

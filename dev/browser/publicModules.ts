@@ -11,11 +11,16 @@ export async function loadSqlite(): Promise<SqliteModule.Sqlite3Static> {
   return initSqlite();
 }
 
+/** Without it, pdf.js starts a worker for every document. */
+let sharedPdfWorker: PdfJsModule.PDFWorker | undefined;
+
 export async function getPdfDocument(source: { data: Uint8Array | ArrayBuffer; password?: string }) {
   const pdfJs = await importPublicModule<typeof PdfJsModule>('/pdfjs/legacy/build/pdf.min.mjs');
   pdfJs.GlobalWorkerOptions.workerSrc = '/pdfjs/legacy/build/pdf.worker.min.mjs';
+  sharedPdfWorker ??= pdfJs.PDFWorker.create({ verbosity: pdfJs.VerbosityLevel.ERRORS });
   return pdfJs.getDocument({
     ...source,
+    worker: sharedPdfWorker,
     cMapUrl: '/pdfjs/cmaps/',
     standardFontDataUrl: '/pdfjs/standard_fonts/',
     wasmUrl: '/pdfjs/wasm/',

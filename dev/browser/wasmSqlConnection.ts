@@ -4,6 +4,10 @@ import type { OpenSqlConnection, SqlConnection, SqlRow, SqlValue } from '../../s
 import type { OpfsFileStore } from './opfsFileStore';
 import { loadSqlite } from './publicModules';
 
+/** Above this size, writing the file at every commit makes a bulk import take many minutes. */
+const MAX_WRITE_THROUGH_BYTES = 2_000_000;
+const DEFERRED_SAVE_DELAY_MS = 1000;
+
 function loadDatabaseImage({ capi, wasm }: Sqlite3Static, database: Database, image: Uint8Array): void {
   // Header bytes 18 and 19 select WAL mode, which an in-memory database cannot open.
   image.fill(1, 18, 20);
@@ -32,13 +36,40 @@ async function openConnection(
   const exportTo = (destinationPath: string) =>
     fileStore.replaceFile(destinationPath, sqlite.capi.sqlite3_js_db_export(database));
 
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  let isSaveDue = false;
+
+  function saveDatabase(): Promise<void> {
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
+    isSaveDue = false;
+    return exportTo(path);
+  }
+
+  /** An export inside a transaction would hold uncommitted rows, so the save then waits for its end. */
+  async function saveIfDue(): Promise<void> {
+    if (isSaveDue && sqlite.capi.sqlite3_get_autocommit(database)) await saveDatabase();
+  }
+
+  function scheduleSave(): void {
+    if (getSizeBytes() <= MAX_WRITE_THROUGH_BYTES) isSaveDue = true;
+    saveTimer ??= setTimeout(() => {
+      isSaveDue = true;
+      void saveIfDue();
+    }, DEFERRED_SAVE_DELAY_MS);
+  }
+
+  const getSizeBytes = () =>
+    Number(database.selectValue('SELECT page_count * page_size FROM pragma_page_count, pragma_page_size'));
+
   async function runStatement(sql: string, parameters: readonly SqlValue[]) {
     const rows = database.selectObjects(sql, parameters.length > 0 ? [...parameters] : undefined);
     const changeCount = database.changes();
     if (hasUnsavedCommit) {
       hasUnsavedCommit = false;
-      await exportTo(path);
+      scheduleSave();
     }
+    await saveIfDue();
     // The library's rows have no prototype.
     return { rows: rows.map((row) => ({ ...row }) as SqlRow), changeCount };
   }
@@ -47,13 +78,16 @@ async function openConnection(
     query: async (sql, parameters) => (await runStatement(sql, parameters)).rows,
     execute: runStatement,
     exportTo,
-    close: async () => database.close(),
+    async close() {
+      if (saveTimer !== undefined) await saveDatabase();
+      database.close();
+    },
   };
 }
 
 /**
- * Keeps each database in memory and writes its whole file before a commit resolves. SQLite's own OPFS back ends
- * need cross-origin isolation or hide their files from the `FileStore`.
+ * Keeps each database in memory and writes its whole file: before a commit resolves, or for a large database a
+ * second later. SQLite's own OPFS back ends need cross-origin isolation or hide their files from the `FileStore`.
  */
 export function createWasmSqlOpener(fileStore: OpfsFileStore): OpenSqlConnection {
   const sqlite = loadSqlite();

@@ -3,6 +3,7 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 import type { ChangeEvent, ChangeTopic } from '../core/runtime/changeEvents';
 import type { CoreContext } from '../core/runtime/CoreContext';
 import { createWorker } from '../core/runtime/worker';
+import { createBurstThrottle } from './createBurstThrottle';
 
 // A query key starts with the topic that the query reads: ['sources', 'detail', sourceId].
 
@@ -23,6 +24,9 @@ const DEPENDENT_TOPICS: Partial<Record<ChangeTopic, readonly ChangeTopic[]>> = {
   transcript: ['highlights', 'recordings'],
 };
 
+/** A bulk import emits these for every file, and rendering each change would take longer than reading the file. */
+const THROTTLED_TOPICS: readonly ChangeTopic[] = ['sources', 'categories', 'imports', 'searchIndex'];
+
 function isAffected({ queryKey: [topic, entityId] }: Query, event: ChangeEvent): boolean {
   const affectedTopics: readonly unknown[] = [event.topic, ...(DEPENDENT_TOPICS[event.topic] ?? [])];
   if (!affectedTopics.includes(topic)) return false;
@@ -30,13 +34,21 @@ function isAffected({ queryKey: [topic, entityId] }: Query, event: ChangeEvent):
   return !isPerEntity || event.id === undefined || event.id === entityId;
 }
 
-/** Events that arrive during a refetch are handled together after it, so a burst cannot starve a query. */
-export function invalidateQueriesOnChange({ changes, tasks }: CoreContext, queryClient: QueryClient): void {
+/**
+ * Returns the function that queues an event. Events that arrive during a refetch are handled together after it,
+ * so a burst cannot starve a query.
+ */
+function createInvalidator(
+  { tasks }: CoreContext,
+  queryClient: QueryClient,
+  waitBeforeRefetch?: () => Promise<void>,
+) {
   const pendingEvents: ChangeEvent[] = [];
 
   const worker = createWorker(tasks, 'invalidate queries', async () => {
+    if (pendingEvents.length === 0) return false;
+    if (waitBeforeRefetch) await waitBeforeRefetch();
     const events = pendingEvents.splice(0);
-    if (events.length === 0) return false;
     const filters = { predicate: (query: Query) => events.some((event) => isAffected(query, event)) };
     // Invalidation alone does not restart a first fetch, which may have read the rows before the change.
     await queryClient.cancelQueries(filters);
@@ -44,10 +56,18 @@ export function invalidateQueriesOnChange({ changes, tasks }: CoreContext, query
     return true;
   });
 
-  tasks.onShutdown(
-    changes.subscribe((event) => {
-      pendingEvents.push(event);
-      worker.wake();
-    }),
+  return (event: ChangeEvent) => {
+    pendingEvents.push(event);
+    worker.wake();
+  };
+}
+
+export function invalidateQueriesOnChange(context: CoreContext, queryClient: QueryClient): void {
+  const queueEvent = createInvalidator(context, queryClient);
+  const queueThrottledEvent = createInvalidator(context, queryClient, createBurstThrottle());
+  context.tasks.onShutdown(
+    context.changes.subscribe((event) =>
+      THROTTLED_TOPICS.includes(event.topic) ? queueThrottledEvent(event) : queueEvent(event),
+    ),
   );
 }

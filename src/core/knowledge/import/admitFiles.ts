@@ -17,6 +17,12 @@ export function registerFiles(
     const resolvedCategoryId = await resolveCategoryId(transaction, categoryId);
     const registrations: { file: ExternalFile; job: SourceImport }[] = [];
     for (const file of files) {
+      // Adding a file again replaces its earlier failure.
+      await transaction
+        .deleteFrom('sourceImports')
+        .where('status', '=', 'failed')
+        .where('fileName', '=', file.name)
+        .execute();
       const job = await transaction
         .insertInto('sourceImports')
         .values({

@@ -39,6 +39,15 @@ test('gives each file its own result', async () => {
   ]);
 });
 
+test('replaces the failure of a file that is added again', async () => {
+  const session = await startServices();
+  await importSourceFile(session, await createExternalFile('Notes.md', ''));
+
+  await importSourceFile(session, await createExternalFile('Notes.md', 'Spacing helps.'));
+
+  expect(await session.services.knowledge.listImports()).toMatchObject([{ status: 'imported' }]);
+});
+
 test('names the source after the file and puts it in the chosen category', async () => {
   const session = await startServices();
   const { categoryId } = (await session.services.knowledge.createCategory('Thesis')).value;

@@ -1,10 +1,11 @@
-import { useAtomValue } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,16 +38,26 @@ interface ImportRowProps {
   onEnterPassword: () => void;
 }
 
+/** Null unless `importId` is being read, so that one file's pages render no other row. */
+function useImportProgress(importId: string) {
+  const { importProgressAtom } = useServices().knowledge;
+  const progressAtom = useMemo(
+    () => atom((get) => (get(importProgressAtom)?.importId === importId ? get(importProgressAtom) : null)),
+    [importProgressAtom, importId],
+  );
+  return useAtomValue(progressAtom);
+}
+
 export function ImportRow({ job, onEnterPassword }: ImportRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { knowledge } = useServices();
-  const runningImport = useAtomValue(knowledge.importProgressAtom);
+  const runningImport = useImportProgress(job.id);
   const cancel = useAction(() => knowledge.cancelImports([job.id]));
   const retry = useAction(() => knowledge.retryImport(job.id));
   const { sourceId, status, failureCode } = job;
   const category = useCategoryNameById(job.sourceCategoryId ?? job.categoryId);
-  const isRunning = status === 'queued' && runningImport?.importId === job.id;
+  const isRunning = status === 'queued' && runningImport !== null;
   const page = isRunning ? runningImport.page : null;
 
   function describeStatus(): string {

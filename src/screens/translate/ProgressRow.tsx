@@ -16,7 +16,7 @@ export function ProgressRow({ label, onStop }: { label: string; onStop?: () => v
       </Text>
       {onStop && (
         <Button
-          label={t('translate.result.stop')}
+          label={t('common.stop')}
           variant="plain"
           size="compact"
           onPress={onStop}

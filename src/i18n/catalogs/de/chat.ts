@@ -37,7 +37,6 @@ export const chat: Translation<typeof en.chat, 'de'> = {
     webPlaceholder: 'Im Browser suchen',
     send: 'Senden',
     openBrowser: 'Im Browser suchen',
-    stop: 'Stopp',
     searchWeb: 'Websuche',
   },
   scope: {
@@ -49,8 +48,6 @@ export const chat: Translation<typeof en.chat, 'de'> = {
     sources: 'Eine Quelle',
     search: 'Quellen durchsuchen',
     noResults: 'Keine passenden Quellen.',
-    sourceCount_one: '{{count, number}} Quelle',
-    sourceCount_other: '{{count, number}} Quellen',
     deletedCategory: 'Gelöschte Kategorie',
     deletedSource: 'Gelöschte Quelle',
   },

@@ -5,6 +5,7 @@ export const common: Translation<typeof en.common, 'de'> = {
   back: 'Zurück',
   cancel: 'Abbrechen',
   clear: 'Leeren',
+  clearSearch: 'Suche leeren',
   close: 'Schließen',
   continue: 'Weiter',
   copied: 'Kopiert',
@@ -17,6 +18,7 @@ export const common: Translation<typeof en.common, 'de'> = {
   moreOptions: 'Weitere Optionen',
   noLanguageFound: 'Keine passende Sprache.',
   openPhoneSettings: 'Einstellungen öffnen',
+  playFrom: 'Ab {{time}} abspielen',
   rename: 'Umbenennen',
   retry: 'Erneut versuchen',
   save: 'Speichern',
@@ -24,6 +26,7 @@ export const common: Translation<typeof en.common, 'de'> = {
   settings: 'Einstellungen',
   share: 'Teilen',
   title: 'Titel',
+  stop: 'Stopp',
   tabs: { knowledge: 'Wissen', chat: 'Chat', recordings: 'Aufnahmen', translate: 'Übersetzen' },
   time: {
     today: 'Heute',

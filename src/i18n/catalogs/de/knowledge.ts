@@ -31,7 +31,6 @@ export const knowledge: Translation<typeof en.knowledge, 'de'> = {
     resultCount_other: '{{count, number}} Ergebnisse',
     emptyTitle: 'Keine Ergebnisse',
     emptyMessage: 'Nichts passt zu „{{query}}“. Prüfe die Schreibweise oder versuch ein anderes Wort.',
-    clear: 'Suche leeren',
   },
   embedding: {
     title: 'Quellen werden für Fragen vorbereitet',
@@ -159,7 +158,6 @@ export const knowledge: Translation<typeof en.knowledge, 'de'> = {
     citedPassage: 'Textstelle auf Seite {{pageNumber}}',
     showInText: 'Im Text zeigen',
     openRecording: 'Aufnahme öffnen',
-    playFrom: 'Ab {{time}} abspielen',
     enlargeImage: 'Bild vergrößern',
     deletedTitle: 'Diese Quelle wurde gelöscht',
     deletedMessage: 'Sie ist nicht mehr in deiner Wissensbasis.',

@@ -6,7 +6,7 @@ export const models: Translation<typeof en.models, 'de'> = {
     title: 'Behalte, was du hörst und liest',
     privacy: 'Alles bleibt auf diesem Gerät. Ohne Konto und ohne Cloud-Backup.',
     record: {
-      title: 'Aufnehmen und transkribieren',
+      title: 'Aufnehmen und nachlesen',
       message: 'Vorlesungen und Meetings werden zu Text zum Anhören, Korrigieren und Zitieren.',
     },
     ask: {

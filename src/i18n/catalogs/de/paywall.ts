@@ -24,7 +24,7 @@ export const paywall: Translation<typeof en.paywall, 'de'> = {
     noLimit: 'Kein Limit',
     row: '{{feature}}. Gratis: {{limit}}. Pro: kein Limit.',
   },
-  passes: { month: 'Monatspass', year: 'Jahrespass' },
+  passes: { month: '1 Monat', year: '1 Jahr' },
   buy: { month: 'Monatspass kaufen', year: 'Jahrespass kaufen' },
   until: 'Bis {{date}}',
   noRenewal: 'Einmalzahlung. Keine automatischen Abbuchungen.',

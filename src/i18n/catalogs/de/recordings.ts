@@ -6,10 +6,10 @@ export const recordings: Translation<typeof en.recordings, 'de'> = {
   record: 'Aufnehmen',
   showRecorder: 'Rekorder',
   returnToRecorder: 'Rekorder öffnen',
-  importAudio: 'Audio importieren',
-  importVideo: 'Video importieren',
+  importAudio: 'Audio-Import',
+  importVideo: 'Video-Import',
   open: 'Aufnahme öffnen',
-  freeLimit: 'Gratis transkribieren: bis {{minutes}} Minuten je Aufnahme',
+  freeLimit: 'Gratis: Transkripte bis {{minutes}} Minuten',
   empty: {
     title: 'Nimm eine Vorlesung oder ein Meeting auf',
     message: 'Oder importiere Audio oder Video. Alles wird auf diesem Gerät transkribiert und bleibt hier.',
@@ -46,7 +46,6 @@ export const recordings: Translation<typeof en.recordings, 'de'> = {
     noResultsTitle: 'Keine Treffer',
     noResultsMessage:
       'Durchsucht werden Titel und Transkripte. Versuch ein anderes Wort oder transkribiere die Aufnahme zuerst.',
-    clear: 'Suche leeren',
   },
   imports: {
     title: 'Importe',
@@ -92,7 +91,7 @@ export const recordings: Translation<typeof en.recordings, 'de'> = {
     stop: 'Stopp',
     pause: 'Pause',
     resume: 'Fortsetzen',
-    backgroundHint: 'Nimmt auch bei gesperrtem Bildschirm auf',
+    backgroundHint: 'Läuft auch im Sperrbildschirm',
     pausedHint: 'Es wird nichts aufgenommen',
     interrupted: {
       title: 'Ein Anruf oder eine andere App nutzt das Mikrofon',

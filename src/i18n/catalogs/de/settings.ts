@@ -4,7 +4,7 @@ import type * as en from '../en/settings';
 export const settings: Translation<typeof en.settings, 'de'> = {
   pro: {
     title: 'Pro',
-    free: 'Gratisversion. Entdecke Pro.',
+    free: 'Gratis. Entdecke Pro.',
     timed: 'Aktiv bis {{date}}',
     expired: 'Abgelaufen am {{date}}',
     permanent: 'Für immer deins',

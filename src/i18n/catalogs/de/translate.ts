@@ -4,7 +4,7 @@ import type * as en from '../en/translate';
 export const translate: Translation<typeof en.translate, 'de'> = {
   title: 'Übersetzen',
   modes: { text: 'Text', voice: 'Sprechen' },
-  accuracyNotice: 'Übersetzungen können Fehler enthalten.',
+  accuracyNotice: 'Fehler sind möglich.',
   picker: {
     from: 'Übersetzen aus',
     to: 'Übersetzen in',
@@ -22,13 +22,12 @@ export const translate: Translation<typeof en.translate, 'de'> = {
   },
   result: {
     translating: 'Wird übersetzt\u00a0…',
-    stop: 'Stopp',
     speak: 'Vorlesen',
     stopSpeaking: 'Vorlesen beenden',
     copy: 'Übersetzung kopieren',
   },
   voice: {
-    emptyTitle: 'Direkt miteinander reden',
+    emptyTitle: 'Miteinander reden',
     emptyMessage: 'Halte deine Taste, sprich und lass los. Die Übersetzung wird vorgelesen.',
     screenReaderHint: 'Zum Sprechen doppeltippen, zum Beenden erneut doppeltippen.',
     toggle: 'Sprechen starten oder beenden',

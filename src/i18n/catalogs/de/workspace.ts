@@ -7,7 +7,7 @@ export const workspace: Translation<typeof en.workspace, 'de'> = {
   missing: { title: 'Diese Aufnahme wurde gelöscht', message: 'Sie ist nicht mehr auf diesem Gerät.' },
   menu: { bookmarks: 'Markierungen' },
   player: {
-    accuracyNotice: 'Transkripte und Korrekturen können Fehler enthalten.',
+    accuracyNotice: 'Text und Korrekturen können falsch sein.',
     play: 'Abspielen',
     pause: 'Pause',
     skipBack: '10 Sekunden zurück',
@@ -18,7 +18,6 @@ export const workspace: Translation<typeof en.workspace, 'de'> = {
     speed: 'Wiedergabetempo',
     speedValue: '{{rate}}×',
     speedButton: 'Wiedergabetempo, {{rate}}×',
-    playFrom: 'Ab {{time}} abspielen',
     loadFailed: 'Diese Aufnahme lässt sich nicht abspielen.',
     blockedByRecorder: 'Während einer Aufnahme ist die Wiedergabe aus.',
   },

@@ -33,7 +33,6 @@ export const chat = {
     webPlaceholder: 'Search the web in your browser',
     send: 'Send',
     openBrowser: 'Search in browser',
-    stop: 'Stop',
     searchWeb: 'Search web',
   },
   scope: {
@@ -45,8 +44,6 @@ export const chat = {
     sources: 'One source',
     search: 'Search sources',
     noResults: 'No sources match.',
-    sourceCount_one: '{{count, number}} source',
-    sourceCount_other: '{{count, number}} sources',
     deletedCategory: 'Deleted category',
     deletedSource: 'Deleted source',
   },

@@ -2,6 +2,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
+  clearSearch: 'Clear search',
   close: 'Close',
   continue: 'Continue',
   copied: 'Copied',
@@ -14,6 +15,7 @@ export const common = {
   moreOptions: 'More options',
   noLanguageFound: 'No language matches.',
   openPhoneSettings: 'Open settings',
+  playFrom: 'Play from {{time}}',
   rename: 'Rename',
   retry: 'Try again',
   save: 'Save',
@@ -21,6 +23,7 @@ export const common = {
   settings: 'Settings',
   share: 'Share',
   title: 'Title',
+  stop: 'Stop',
   tabs: { knowledge: 'Knowledge', chat: 'Chat', recordings: 'Recordings', translate: 'Translate' },
   time: {
     today: 'Today',

@@ -23,7 +23,6 @@ export const knowledge = {
     resultCount_other: '{{count, number}} results',
     emptyTitle: 'No results',
     emptyMessage: 'Nothing matches “{{query}}”. Check the spelling or try another word.',
-    clear: 'Clear search',
   },
   embedding: {
     title: 'Preparing sources for questions',
@@ -152,7 +151,6 @@ export const knowledge = {
     citedPassage: 'Passage on page {{pageNumber}}',
     showInText: 'Show in text',
     openRecording: 'Open recording',
-    playFrom: 'Play from {{time}}',
     enlargeImage: 'Enlarge image',
     deletedTitle: 'This source was deleted',
     deletedMessage: 'It is no longer in your knowledge base.',

@@ -43,7 +43,6 @@ export const recordings = {
     noResultsTitle: 'No matches',
     noResultsMessage:
       'Search covers titles and transcripts. Try another word, or transcribe the recording first.',
-    clear: 'Clear search',
   },
   imports: {
     title: 'Imports',

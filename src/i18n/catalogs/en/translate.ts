@@ -19,7 +19,6 @@ export const translate = {
   },
   result: {
     translating: 'Translating…',
-    stop: 'Stop',
     speak: 'Read aloud',
     stopSpeaking: 'Stop reading',
     copy: 'Copy translation',

@@ -17,7 +17,6 @@ export const workspace = {
     speed: 'Playback speed',
     speedValue: '{{rate}}×',
     speedButton: 'Playback speed, {{rate}}×',
-    playFrom: 'Play from {{time}}',
     loadFailed: "Couldn't play this recording.",
     blockedByRecorder: 'Playback is off while you are recording.',
   },

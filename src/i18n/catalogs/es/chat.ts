@@ -36,7 +36,6 @@ export const chat: Translation<typeof en.chat, 'es'> = {
     webPlaceholder: 'Busca en tu navegador',
     send: 'Enviar',
     openBrowser: 'Buscar en el navegador',
-    stop: 'Detener',
     searchWeb: 'Buscar en web',
   },
   scope: {
@@ -48,9 +47,6 @@ export const chat: Translation<typeof en.chat, 'es'> = {
     sources: 'Una fuente',
     search: 'Buscar fuentes',
     noResults: 'Ninguna fuente coincide.',
-    sourceCount_one: '{{count, number}} fuente',
-    sourceCount_many: '{{count, number}} de fuentes',
-    sourceCount_other: '{{count, number}} fuentes',
     deletedCategory: 'Categoría eliminada',
     deletedSource: 'Fuente eliminada',
   },

@@ -5,6 +5,7 @@ export const common: Translation<typeof en.common, 'es'> = {
   back: 'Atrás',
   cancel: 'Cancelar',
   clear: 'Borrar',
+  clearSearch: 'Borrar búsqueda',
   close: 'Cerrar',
   continue: 'Continuar',
   copied: 'Copiado',
@@ -17,6 +18,7 @@ export const common: Translation<typeof en.common, 'es'> = {
   moreOptions: 'Más opciones',
   noLanguageFound: 'Ningún idioma coincide.',
   openPhoneSettings: 'Abrir ajustes',
+  playFrom: 'Reproducir desde {{time}}',
   rename: 'Renombrar',
   retry: 'Reintentar',
   save: 'Guardar',
@@ -24,6 +26,7 @@ export const common: Translation<typeof en.common, 'es'> = {
   settings: 'Ajustes',
   share: 'Compartir',
   title: 'Título',
+  stop: 'Detener',
   tabs: { knowledge: 'Conocimiento', chat: 'Chat', recordings: 'Grabaciones', translate: 'Traducir' },
   time: {
     today: 'Hoy',

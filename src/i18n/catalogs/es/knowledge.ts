@@ -36,7 +36,6 @@ export const knowledge: Translation<typeof en.knowledge, 'es'> = {
     resultCount_other: '{{count, number}} resultados',
     emptyTitle: 'Sin resultados',
     emptyMessage: 'Nada coincide con «{{query}}». Revisa la ortografía o prueba otra palabra.',
-    clear: 'Borrar búsqueda',
   },
   embedding: {
     title: 'Preparando las fuentes para preguntas',
@@ -173,7 +172,6 @@ export const knowledge: Translation<typeof en.knowledge, 'es'> = {
     citedPassage: 'Fragmento de la página {{pageNumber}}',
     showInText: 'Ver en el texto',
     openRecording: 'Abrir grabación',
-    playFrom: 'Reproducir desde {{time}}',
     enlargeImage: 'Ampliar imagen',
     deletedTitle: 'Esta fuente se eliminó',
     deletedMessage: 'Ya no está en tu base de conocimiento.',

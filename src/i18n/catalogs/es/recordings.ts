@@ -9,7 +9,7 @@ export const recordings: Translation<typeof en.recordings, 'es'> = {
   importAudio: 'Importar audio',
   importVideo: 'Importar vídeo',
   open: 'Abrir grabación',
-  freeLimit: 'Transcripción gratis: hasta {{minutes}} minutos cada una',
+  freeLimit: 'Transcripción gratis: hasta {{minutes}} min cada una',
   empty: {
     title: 'Graba tu primera clase o reunión',
     message: 'O importa audio o vídeo. Todo se transcribe en este teléfono y se queda aquí.',
@@ -48,7 +48,6 @@ export const recordings: Translation<typeof en.recordings, 'es'> = {
     noResultsTitle: 'Sin resultados',
     noResultsMessage:
       'La búsqueda incluye títulos y transcripciones. Prueba otra palabra o transcribe antes la grabación.',
-    clear: 'Borrar búsqueda',
   },
   imports: {
     title: 'Importaciones',
@@ -96,7 +95,7 @@ export const recordings: Translation<typeof en.recordings, 'es'> = {
     stop: 'Detener',
     pause: 'Pausar',
     resume: 'Reanudar',
-    backgroundHint: 'Sigue grabando con la pantalla bloqueada',
+    backgroundHint: 'Graba con la pantalla bloqueada',
     pausedHint: 'No se está grabando nada',
     interrupted: {
       title: 'Una llamada u otra app tomó el micrófono',

@@ -4,7 +4,7 @@ import type * as en from '../en/settings';
 export const settings: Translation<typeof en.settings, 'es'> = {
   pro: {
     title: 'Pro',
-    free: 'Plan gratis. Descubre qué añade Pro.',
+    free: 'Plan gratis. Descubre Pro.',
     timed: 'Activo hasta el {{date}}',
     expired: 'Terminó el {{date}}',
     permanent: 'Tuyo para siempre',

@@ -4,7 +4,7 @@ import type * as en from '../en/translate';
 export const translate: Translation<typeof en.translate, 'es'> = {
   title: 'Traducir',
   modes: { text: 'Texto', voice: 'Voz' },
-  accuracyNotice: 'Las traducciones pueden contener errores.',
+  accuracyNotice: 'Puede haber errores.',
   picker: {
     from: 'Idioma de origen',
     to: 'Idioma de destino',
@@ -22,7 +22,6 @@ export const translate: Translation<typeof en.translate, 'es'> = {
   },
   result: {
     translating: 'Traduciendo…',
-    stop: 'Detener',
     speak: 'Leer en voz alta',
     stopSpeaking: 'Detener lectura',
     copy: 'Copiar traducción',

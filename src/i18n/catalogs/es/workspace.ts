@@ -7,7 +7,7 @@ export const workspace: Translation<typeof en.workspace, 'es'> = {
   missing: { title: 'Esta grabación se eliminó', message: 'Ya no está en este teléfono.' },
   menu: { bookmarks: 'Marcadores' },
   player: {
-    accuracyNotice: 'Las transcripciones y correcciones pueden contener errores.',
+    accuracyNotice: 'Texto y correcciones pueden tener errores.',
     play: 'Reproducir',
     pause: 'Pausar',
     skipBack: 'Retroceder 10 segundos',
@@ -18,7 +18,6 @@ export const workspace: Translation<typeof en.workspace, 'es'> = {
     speed: 'Velocidad de reproducción',
     speedValue: '{{rate}}×',
     speedButton: 'Velocidad de reproducción, {{rate}}×',
-    playFrom: 'Reproducir desde {{time}}',
     loadFailed: 'No se pudo reproducir esta grabación.',
     blockedByRecorder: 'No se puede reproducir mientras grabas.',
   },

@@ -37,7 +37,6 @@ export const chat: Translation<typeof en.chat, 'fr'> = {
     webPlaceholder: 'Rechercher dans le navigateur',
     send: 'Envoyer',
     openBrowser: 'Rechercher dans le navigateur',
-    stop: 'Arrêter',
     searchWeb: 'Sur le Web',
   },
   scope: {
@@ -49,9 +48,6 @@ export const chat: Translation<typeof en.chat, 'fr'> = {
     sources: 'Une seule source',
     search: 'Rechercher des sources',
     noResults: 'Aucune source ne correspond.',
-    sourceCount_one: '{{count, number}} source',
-    sourceCount_many: '{{count, number}} de sources',
-    sourceCount_other: '{{count, number}} sources',
     deletedCategory: 'Catégorie supprimée',
     deletedSource: 'Source supprimée',
   },

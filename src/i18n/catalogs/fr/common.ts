@@ -5,6 +5,7 @@ export const common: Translation<typeof en.common, 'fr'> = {
   back: 'Retour',
   cancel: 'Annuler',
   clear: 'Effacer',
+  clearSearch: 'Effacer la recherche',
   close: 'Fermer',
   continue: 'Continuer',
   copied: 'Copié',
@@ -17,6 +18,7 @@ export const common: Translation<typeof en.common, 'fr'> = {
   moreOptions: 'Plus d’options',
   noLanguageFound: 'Aucune langue ne correspond.',
   openPhoneSettings: 'Ouvrir les réglages',
+  playFrom: 'Lire à partir de {{time}}',
   rename: 'Renommer',
   retry: 'Réessayer',
   save: 'Enregistrer',
@@ -24,6 +26,7 @@ export const common: Translation<typeof en.common, 'fr'> = {
   settings: 'Réglages',
   share: 'Partager',
   title: 'Titre',
+  stop: 'Arrêter',
   tabs: { knowledge: 'Savoir', chat: 'Chat', recordings: 'Dictaphone', translate: 'Traduire' },
   time: {
     today: 'Aujourd’hui',

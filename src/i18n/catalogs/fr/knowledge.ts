@@ -37,7 +37,6 @@ export const knowledge: Translation<typeof en.knowledge, 'fr'> = {
     emptyTitle: 'Aucun résultat',
     emptyMessage:
       'Rien ne correspond à «\u00a0{{query}}\u00a0». Vérifiez l’orthographe ou essayez un autre mot.',
-    clear: 'Effacer la recherche',
   },
   embedding: {
     title: 'Préparation des sources pour vos questions',
@@ -177,7 +176,6 @@ export const knowledge: Translation<typeof en.knowledge, 'fr'> = {
     citedPassage: 'Passage de la page {{pageNumber}}',
     showInText: 'Voir dans le texte',
     openRecording: 'Ouvrir l’enregistrement',
-    playFrom: 'Lire à partir de {{time}}',
     enlargeImage: 'Agrandir l’image',
     deletedTitle: 'Cette source a été supprimée',
     deletedMessage: 'Elle n’est plus dans votre base de connaissances.',

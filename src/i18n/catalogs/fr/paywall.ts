@@ -23,7 +23,7 @@ export const paywall: Translation<typeof en.paywall, 'fr'> = {
     noLimit: 'Illimité',
     row: '{{feature}}. Gratuit\u00a0: {{limit}}. Pro\u00a0: illimité.',
   },
-  passes: { month: 'Pass 1 mois', year: 'Pass 1 an' },
+  passes: { month: '1 mois', year: '1 an' },
   buy: { month: 'Acheter le pass 1 mois', year: 'Acheter le pass 1 an' },
   until: 'Jusqu’au {{date}}',
   noRenewal: 'Paiement unique. Aucun prélèvement automatique.',

@@ -9,7 +9,7 @@ export const recordings: Translation<typeof en.recordings, 'fr'> = {
   importAudio: 'Importer un audio',
   importVideo: 'Importer une vidéo',
   open: 'Ouvrir l’enregistrement',
-  freeLimit: 'Transcription gratuite\u00a0: jusqu’à {{minutes}} minutes chacune',
+  freeLimit: 'Transcription gratuite\u00a0: {{minutes}} min maximum',
   empty: {
     title: 'Enregistrez votre premier cours ou réunion',
     message: 'Ou importez un audio ou une vidéo. Tout est transcrit sur ce téléphone et y reste.',
@@ -48,7 +48,6 @@ export const recordings: Translation<typeof en.recordings, 'fr'> = {
     noResultsTitle: 'Aucun résultat',
     noResultsMessage:
       'La recherche porte sur les titres et les transcriptions. Essayez un autre mot, ou transcrivez d’abord l’enregistrement.',
-    clear: 'Effacer la recherche',
   },
   imports: {
     title: 'Imports',

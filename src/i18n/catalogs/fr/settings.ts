@@ -4,7 +4,7 @@ import type * as en from '../en/settings';
 export const settings: Translation<typeof en.settings, 'fr'> = {
   pro: {
     title: 'Pro',
-    free: 'Offre gratuite. Découvrez Pro.',
+    free: 'Offre gratuite. Voir Pro.',
     timed: 'Actif jusqu’au {{date}}',
     expired: 'Expiré le {{date}}',
     permanent: 'À vous pour toujours',

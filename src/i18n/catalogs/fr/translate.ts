@@ -4,7 +4,7 @@ import type * as en from '../en/translate';
 export const translate: Translation<typeof en.translate, 'fr'> = {
   title: 'Traduire',
   modes: { text: 'Texte', voice: 'Voix' },
-  accuracyNotice: 'Les traductions peuvent contenir des erreurs.',
+  accuracyNotice: 'Erreurs possibles.',
   picker: {
     from: 'Langue source',
     to: 'Langue cible',
@@ -22,7 +22,6 @@ export const translate: Translation<typeof en.translate, 'fr'> = {
   },
   result: {
     translating: 'Traduction…',
-    stop: 'Arrêter',
     speak: 'Lire à voix haute',
     stopSpeaking: 'Arrêter la lecture',
     copy: 'Copier la traduction',

@@ -7,7 +7,7 @@ export const workspace: Translation<typeof en.workspace, 'fr'> = {
   missing: { title: 'Cet enregistrement a été supprimé', message: 'Il n’est plus sur ce téléphone.' },
   menu: { bookmarks: 'Signets' },
   player: {
-    accuracyNotice: 'Transcriptions et corrections peuvent contenir des erreurs.',
+    accuracyNotice: 'Texte et corrections peuvent être inexacts.',
     play: 'Lire',
     pause: 'Pause',
     skipBack: 'Reculer de 10 secondes',
@@ -18,7 +18,6 @@ export const workspace: Translation<typeof en.workspace, 'fr'> = {
     speed: 'Vitesse de lecture',
     speedValue: '{{rate}}×',
     speedButton: 'Vitesse de lecture, {{rate}}×',
-    playFrom: 'Lire à partir de {{time}}',
     loadFailed: 'Impossible de lire cet enregistrement.',
     blockedByRecorder: 'La lecture est désactivée pendant l’enregistrement.',
   },

@@ -35,7 +35,6 @@ export const chat: Translation<typeof en.chat, 'ja'> = {
     webPlaceholder: 'ブラウザでウェブを検索',
     send: '送信',
     openBrowser: 'ブラウザで検索',
-    stop: '停止',
     searchWeb: 'ウェブ検索',
   },
   scope: {
@@ -47,7 +46,6 @@ export const chat: Translation<typeof en.chat, 'ja'> = {
     sources: '個別の資料',
     search: '資料を検索',
     noResults: '一致する資料はありません。',
-    sourceCount_other: '{{count, number}}件の資料',
     deletedCategory: '削除されたカテゴリ',
     deletedSource: '削除された資料',
   },

@@ -5,6 +5,7 @@ export const common: Translation<typeof en.common, 'ja'> = {
   back: '戻る',
   cancel: 'キャンセル',
   clear: '消去',
+  clearSearch: '検索を消去',
   close: '閉じる',
   continue: '続ける',
   copied: 'コピーしました',
@@ -17,6 +18,7 @@ export const common: Translation<typeof en.common, 'ja'> = {
   moreOptions: 'その他のオプション',
   noLanguageFound: '一致する言語はありません。',
   openPhoneSettings: '設定を開く',
+  playFrom: '{{time}}から再生',
   rename: '名前を変更',
   retry: '再試行',
   save: '保存',
@@ -24,6 +26,7 @@ export const common: Translation<typeof en.common, 'ja'> = {
   settings: '設定',
   share: '共有',
   title: 'タイトル',
+  stop: '停止',
   tabs: { knowledge: 'ナレッジ', chat: 'チャット', recordings: '録音', translate: '翻訳' },
   time: {
     today: '今日',

@@ -27,7 +27,6 @@ export const knowledge: Translation<typeof en.knowledge, 'ja'> = {
     resultCount_other: '{{count, number}}件',
     emptyTitle: '結果なし',
     emptyMessage: '「{{query}}」に一致するものはありません。表記を確認するか、別の言葉でお試しください。',
-    clear: '検索を消去',
   },
   embedding: {
     title: '質問に向けて資料を準備中',
@@ -142,7 +141,6 @@ export const knowledge: Translation<typeof en.knowledge, 'ja'> = {
     citedPassage: '{{pageNumber}}ページの該当箇所',
     showInText: 'テキストで表示',
     openRecording: '録音を開く',
-    playFrom: '{{time}}から再生',
     enlargeImage: '画像を拡大',
     deletedTitle: 'この資料は削除されました',
     deletedMessage: 'ナレッジベースには残っていません。',

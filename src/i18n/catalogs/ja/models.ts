@@ -3,15 +3,15 @@ import type * as en from '../en/models';
 
 export const models: Translation<typeof en.models, 'ja'> = {
   welcome: {
-    title: '聞いたこと、読んだことを手元に',
-    privacy: 'データはすべてこの端末に保存されます。アカウントは不要で、クラウドバックアップもオフです。',
+    title: '聞いて、読んで、残す',
+    privacy: 'データはすべてこの端末に保存。アカウントは不要で、クラウドにも送りません。',
     record: {
       title: '録音して文字起こし',
       message: '講義や会議を、再生・修正・引用できるテキストにします。',
     },
-    ask: { title: '自分の資料に質問', message: '回答の根拠となるページや再生位置を示します。' },
-    translate: { title: '対面で翻訳', message: 'テキストでも音声でも、オフラインで使えます。' },
-    backup: { title: '自分でバックアップ', message: '設定からいつでもバックアップを保存できます。' },
+    ask: { title: '自分の資料に質問', message: '根拠のページや再生位置も表示。' },
+    translate: { title: '対面で翻訳', message: '文字も音声も、オフラインで。' },
+    backup: { title: '自分でバックアップ', message: '設定からいつでも保存できます。' },
     later: 'あとで',
   },
   setUp: 'モデルを設定',

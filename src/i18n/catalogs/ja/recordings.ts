@@ -6,8 +6,8 @@ export const recordings: Translation<typeof en.recordings, 'ja'> = {
   record: '録音',
   showRecorder: '録音画面',
   returnToRecorder: '録音画面を開く',
-  importAudio: '音声を読み込む',
-  importVideo: '動画を読み込む',
+  importAudio: '音声を追加',
+  importVideo: '動画を追加',
   open: '録音を開く',
   freeLimit: '無料の文字起こし：1件{{minutes}}分まで',
   empty: {
@@ -43,7 +43,6 @@ export const recordings: Translation<typeof en.recordings, 'ja'> = {
     matchCount_other: '{{day}} · {{count, number}}件一致',
     noResultsTitle: '一致なし',
     noResultsMessage: '検索対象はタイトルと文字起こしです。別の言葉を試すか、先に文字起こしをしてください。',
-    clear: '検索を消去',
   },
   imports: {
     title: '読み込み',

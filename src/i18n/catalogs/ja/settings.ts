@@ -4,7 +4,7 @@ import type * as en from '../en/settings';
 export const settings: Translation<typeof en.settings, 'ja'> = {
   pro: {
     title: 'Pro',
-    free: '無料プラン。Proの特典を見る',
+    free: '無料プラン。Proを見る',
     timed: '{{date}}まで有効',
     expired: '{{date}}に終了',
     permanent: '無期限',

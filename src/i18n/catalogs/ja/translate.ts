@@ -4,7 +4,7 @@ import type * as en from '../en/translate';
 export const translate: Translation<typeof en.translate, 'ja'> = {
   title: '翻訳',
   modes: { text: 'テキスト', voice: '音声' },
-  accuracyNotice: '翻訳には誤りが含まれる場合があります。',
+  accuracyNotice: '誤訳の可能性があります。',
   picker: {
     from: '翻訳元の言語',
     to: '翻訳先の言語',
@@ -20,16 +20,10 @@ export const translate: Translation<typeof en.translate, 'ja'> = {
     submit: '翻訳',
     startNew: '新しい翻訳',
   },
-  result: {
-    translating: '翻訳中…',
-    stop: '停止',
-    speak: '読み上げ',
-    stopSpeaking: '読み上げを停止',
-    copy: '翻訳をコピー',
-  },
+  result: { translating: '翻訳中…', speak: '読み上げ', stopSpeaking: '読み上げを停止', copy: '翻訳をコピー' },
   voice: {
     emptyTitle: '対面で会話',
-    emptyMessage: '自分のボタンを押したまま話し、指を離すと翻訳が読み上げられます。',
+    emptyMessage: 'ボタンを押したまま話し、指を離すと翻訳を読み上げます。',
     screenReaderHint: 'ダブルタップで話し始め、もう一度ダブルタップで終了します。',
     toggle: '発話を開始または終了',
     listening: '聞き取り中…',

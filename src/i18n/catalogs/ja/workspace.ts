@@ -7,7 +7,7 @@ export const workspace: Translation<typeof en.workspace, 'ja'> = {
   missing: { title: 'この録音は削除されました', message: 'この端末には残っていません。' },
   menu: { bookmarks: 'マーク' },
   player: {
-    accuracyNotice: '文字起こしや修正には誤りが含まれる場合があります。',
+    accuracyNotice: '文字起こしや修正は誤ることがあります。',
     play: '再生',
     pause: '一時停止',
     skipBack: '10秒戻る',
@@ -18,7 +18,6 @@ export const workspace: Translation<typeof en.workspace, 'ja'> = {
     speed: '再生速度',
     speedValue: '{{rate}}×',
     speedButton: '再生速度、{{rate}}倍',
-    playFrom: '{{time}}から再生',
     loadFailed: 'この録音を再生できませんでした。',
     blockedByRecorder: '録音中は再生できません。',
   },

@@ -36,7 +36,6 @@ export const chat: Translation<typeof en.chat, 'ko'> = {
     webPlaceholder: '브라우저에서 웹 검색',
     send: '보내기',
     openBrowser: '브라우저에서 검색',
-    stop: '중지',
     searchWeb: '웹 검색',
   },
   scope: {
@@ -48,7 +47,6 @@ export const chat: Translation<typeof en.chat, 'ko'> = {
     sources: '개별 자료',
     search: '자료 검색',
     noResults: '일치하는 자료가 없습니다.',
-    sourceCount_other: '자료 {{count, number}}개',
     deletedCategory: '삭제된 카테고리',
     deletedSource: '삭제된 자료',
   },

@@ -5,6 +5,7 @@ export const common: Translation<typeof en.common, 'ko'> = {
   back: '뒤로',
   cancel: '취소',
   clear: '지우기',
+  clearSearch: '검색어 지우기',
   close: '닫기',
   continue: '계속',
   copied: '복사됨',
@@ -17,6 +18,7 @@ export const common: Translation<typeof en.common, 'ko'> = {
   moreOptions: '옵션 더 보기',
   noLanguageFound: '일치하는 언어가 없습니다.',
   openPhoneSettings: '설정 열기',
+  playFrom: '{{time}}부터 재생',
   rename: '이름 변경',
   retry: '다시 시도',
   save: '저장',
@@ -24,6 +26,7 @@ export const common: Translation<typeof en.common, 'ko'> = {
   settings: '설정',
   share: '공유',
   title: '제목',
+  stop: '중지',
   tabs: { knowledge: '지식', chat: '채팅', recordings: '녹음', translate: '번역' },
   time: {
     today: '오늘',

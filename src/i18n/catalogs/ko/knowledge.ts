@@ -27,7 +27,6 @@ export const knowledge: Translation<typeof en.knowledge, 'ko'> = {
     resultCount_other: '결과 {{count, number}}개',
     emptyTitle: '결과 없음',
     emptyMessage: '‘{{query}}’에 대한 결과가 없습니다. 맞춤법을 확인하거나 다른 단어로 검색해 보세요.',
-    clear: '검색어 지우기',
   },
   embedding: {
     title: '질문할 수 있도록 자료 준비 중',
@@ -139,7 +138,6 @@ export const knowledge: Translation<typeof en.knowledge, 'ko'> = {
     citedPassage: '{{pageNumber}}쪽의 구절',
     showInText: '텍스트에서 보기',
     openRecording: '녹음 열기',
-    playFrom: '{{time}}부터 재생',
     enlargeImage: '이미지 확대',
     deletedTitle: '삭제된 자료입니다',
     deletedMessage: '더 이상 지식 베이스에 없습니다.',

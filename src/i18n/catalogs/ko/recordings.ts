@@ -6,8 +6,8 @@ export const recordings: Translation<typeof en.recordings, 'ko'> = {
   record: '녹음',
   showRecorder: '녹음기',
   returnToRecorder: '녹음기 열기',
-  importAudio: '오디오 가져오기',
-  importVideo: '동영상 가져오기',
+  importAudio: '오디오 추가',
+  importVideo: '동영상 추가',
   open: '녹음 열기',
   freeLimit: '무료 텍스트 변환: 녹음당 최대 {{minutes}}분',
   empty: {
@@ -43,7 +43,6 @@ export const recordings: Translation<typeof en.recordings, 'ko'> = {
     matchCount_other: '{{day}} · {{count, number}}개 일치',
     noResultsTitle: '결과 없음',
     noResultsMessage: '제목과 녹취록을 검색합니다. 다른 단어로 검색하거나 먼저 텍스트로 변환해 보세요.',
-    clear: '검색어 지우기',
   },
   imports: {
     title: '가져오기',

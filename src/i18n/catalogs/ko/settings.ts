@@ -4,7 +4,7 @@ import type * as en from '../en/settings';
 export const settings: Translation<typeof en.settings, 'ko'> = {
   pro: {
     title: 'Pro',
-    free: '무료 플랜. Pro 혜택을 확인하세요.',
+    free: '무료 플랜. Pro 알아보기',
     timed: '{{date}}까지 이용 가능',
     expired: '{{date}}에 종료됨',
     permanent: '평생 이용',

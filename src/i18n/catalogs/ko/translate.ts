@@ -20,13 +20,7 @@ export const translate: Translation<typeof en.translate, 'ko'> = {
     submit: '번역',
     startNew: '새 번역',
   },
-  result: {
-    translating: '번역 중…',
-    stop: '중지',
-    speak: '소리 내어 읽기',
-    stopSpeaking: '읽기 중지',
-    copy: '번역 복사',
-  },
+  result: { translating: '번역 중…', speak: '소리 내어 읽기', stopSpeaking: '읽기 중지', copy: '번역 복사' },
   voice: {
     emptyTitle: '마주 보고 대화하세요',
     emptyMessage: '내 버튼을 누른 채 말하고 손을 떼세요. 번역을 소리 내어 읽어 줍니다.',

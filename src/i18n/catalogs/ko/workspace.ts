@@ -18,7 +18,6 @@ export const workspace: Translation<typeof en.workspace, 'ko'> = {
     speed: '재생 속도',
     speedValue: '{{rate}}×',
     speedButton: '재생 속도, {{rate}}배',
-    playFrom: '{{time}}부터 재생',
     loadFailed: '이 녹음을 재생하지 못했습니다.',
     blockedByRecorder: '녹음 중에는 재생할 수 없습니다.',
   },

@@ -35,7 +35,6 @@ export const chat: Translation<typeof en.chat, 'zh'> = {
     webPlaceholder: '在浏览器中搜索网页',
     send: '发送',
     openBrowser: '在浏览器中搜索',
-    stop: '停止',
     searchWeb: '搜索网页',
   },
   scope: {
@@ -47,7 +46,6 @@ export const chat: Translation<typeof en.chat, 'zh'> = {
     sources: '单份资料',
     search: '搜索资料',
     noResults: '没有匹配的资料。',
-    sourceCount_other: '{{count, number}} 份资料',
     deletedCategory: '已删除的分类',
     deletedSource: '已删除的资料',
   },

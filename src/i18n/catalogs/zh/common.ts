@@ -5,6 +5,7 @@ export const common: Translation<typeof en.common, 'zh'> = {
   back: '返回',
   cancel: '取消',
   clear: '清除',
+  clearSearch: '清除搜索',
   close: '关闭',
   continue: '继续',
   copied: '已复制',
@@ -17,6 +18,7 @@ export const common: Translation<typeof en.common, 'zh'> = {
   moreOptions: '更多选项',
   noLanguageFound: '没有匹配的语言。',
   openPhoneSettings: '打开设置',
+  playFrom: '从 {{time}} 播放',
   rename: '重命名',
   retry: '重试',
   save: '保存',
@@ -24,6 +26,7 @@ export const common: Translation<typeof en.common, 'zh'> = {
   settings: '设置',
   share: '分享',
   title: '标题',
+  stop: '停止',
   tabs: { knowledge: '知识库', chat: '对话', recordings: '录音', translate: '翻译' },
   time: {
     today: '今天',

@@ -27,7 +27,6 @@ export const knowledge: Translation<typeof en.knowledge, 'zh'> = {
     resultCount_other: '{{count, number}} 个结果',
     emptyTitle: '没有结果',
     emptyMessage: '没有与“{{query}}”匹配的内容。请检查输入或换个词试试。',
-    clear: '清除搜索',
   },
   embedding: {
     title: '正在为提问准备资料',
@@ -135,7 +134,6 @@ export const knowledge: Translation<typeof en.knowledge, 'zh'> = {
     citedPassage: '第 {{pageNumber}} 页的片段',
     showInText: '在文本中查看',
     openRecording: '打开录音',
-    playFrom: '从 {{time}} 播放',
     enlargeImage: '放大图片',
     deletedTitle: '此资料已被删除',
     deletedMessage: '它已不在你的知识库中。',

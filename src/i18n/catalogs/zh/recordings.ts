@@ -39,7 +39,6 @@ export const recordings: Translation<typeof en.recordings, 'zh'> = {
     matchCount_other: '{{day}} · {{count, number}} 处匹配',
     noResultsTitle: '无匹配项',
     noResultsMessage: '搜索范围为标题和转写稿。请换个词试试，或先转写录音。',
-    clear: '清除搜索',
   },
   imports: {
     title: '导入',

@@ -4,7 +4,7 @@ import type * as en from '../en/settings';
 export const settings: Translation<typeof en.settings, 'zh'> = {
   pro: {
     title: 'Pro',
-    free: '免费版。了解 Pro 的更多功能。',
+    free: '免费版。了解 Pro',
     timed: '有效期至 {{date}}',
     expired: '已于 {{date}}到期',
     permanent: '永久有效',

@@ -20,13 +20,7 @@ export const translate: Translation<typeof en.translate, 'zh'> = {
     submit: '翻译',
     startNew: '新翻译',
   },
-  result: {
-    translating: '正在翻译…',
-    stop: '停止',
-    speak: '朗读',
-    stopSpeaking: '停止朗读',
-    copy: '复制译文',
-  },
+  result: { translating: '正在翻译…', speak: '朗读', stopSpeaking: '停止朗读', copy: '复制译文' },
   voice: {
     emptyTitle: '面对面交谈',
     emptyMessage: '按住你的按钮说话，松开后会朗读译文。',

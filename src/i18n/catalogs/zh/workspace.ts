@@ -18,7 +18,6 @@ export const workspace: Translation<typeof en.workspace, 'zh'> = {
     speed: '播放速度',
     speedValue: '{{rate}}×',
     speedButton: '播放速度，{{rate}} 倍',
-    playFrom: '从 {{time}} 播放',
     loadFailed: '无法播放此录音。',
     blockedByRecorder: '录音期间无法播放。',
   },

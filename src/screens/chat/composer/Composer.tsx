@@ -84,7 +84,7 @@ export function Composer({ threadId, scope, onStop, onAsk, onChangeScope }: Comp
               iconSize={14}
               iconFilled
               variant="accent"
-              label={t('chat.composer.stop')}
+              label={t('common.stop')}
               onPress={onStop}
             />
           ) : (

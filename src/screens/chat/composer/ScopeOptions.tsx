@@ -75,7 +75,7 @@ function WideScopeRows(props: ScopeOptionsProps) {
           key={category.id}
           scope={{ kind: 'category', categoryId: category.id }}
           label={getCategoryName(category)}
-          description={t('chat.scope.sourceCount', { count: category.sourceCount })}
+          description={t('knowledge.sourceCount', { count: category.sourceCount })}
           leading={<IconTile icon={Folder} size={TILE_SIZE} />}
         />
       ))}

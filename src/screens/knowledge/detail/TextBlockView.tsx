@@ -41,7 +41,7 @@ function AnchorLabel({ block: { anchor }, recordingId }: Pick<TextBlockViewProps
       size="compact"
       icon={Play}
       label={label}
-      aria-label={t('knowledge.detail.playFrom', { time: label })}
+      aria-label={t('common.playFrom', { time: label })}
       onPress={() => navigation.navigate('Workspace', { recordingId, startMs, autoplay: true })}
       style={styles.playButton}
     />

@@ -50,7 +50,7 @@ export function SearchResults({ query, selection, onClear }: SearchResultsProps)
           tone="neutral"
           title={t('knowledge.search.emptyTitle')}
           message={t('knowledge.search.emptyMessage', { query })}
-          actions={<Button variant="soft" label={t('knowledge.search.clear')} onPress={onClear} />}
+          actions={<Button variant="soft" label={t('common.clearSearch')} onPress={onClear} />}
         />
       }
       renderItem={({ item, index }) => (

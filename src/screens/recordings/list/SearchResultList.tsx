@@ -29,7 +29,7 @@ export function SearchResultList({ query, onClear }: { query: string; onClear: (
           tone="neutral"
           title={t('recordings.search.noResultsTitle')}
           message={t('recordings.search.noResultsMessage')}
-          actions={<Button label={t('recordings.search.clear')} variant="soft" onPress={onClear} />}
+          actions={<Button label={t('common.clearSearch')} variant="soft" onPress={onClear} />}
         />
       </ContentScrollView>
     );

@@ -8,7 +8,7 @@ export function TranslateButton({ textMode }: { textMode: TextMode }) {
   const { attempt, text, isTooLong } = textMode;
 
   if (attempt?.status === 'translating')
-    return <Button label={t('translate.result.stop')} variant="neutral" onPress={textMode.stop} />;
+    return <Button label={t('common.stop')} variant="neutral" onPress={textMode.stop} />;
   if (attempt?.status === 'done')
     return <Button label={t('translate.text.startNew')} variant="soft" onPress={textMode.clear} />;
   return (

@@ -30,7 +30,7 @@ export const ParagraphInput = memo(function ParagraphInput(props: ParagraphInput
       <ParagraphTint isCurrent={isCurrent} />
       <View style={[styles.outline, { borderColor: isFocused ? colors.accent : colors.border }]} />
       <Pressable
-        aria-label={t('workspace.player.playFrom', { time })}
+        aria-label={t('common.playFrom', { time })}
         onPress={() => onSeek(paragraph.startMs)}
         style={styles.timeButton}
       >

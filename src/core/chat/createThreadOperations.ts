@@ -1,5 +1,6 @@
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed } from '../runtime/outcome';
+import { eraseDeletedContent } from '../runtime/writeAheadLog';
 import type { SearchScope } from '../search/SearchScope';
 import { toSingleLine } from '../text/normalizeText';
 import type { ActiveAnswers } from './activeAnswers';
@@ -23,7 +24,8 @@ export function getDraftKey({ threadId, scope }: DraftTarget): string {
   return scope.kind === 'category' ? scope.categoryId : scope.sourceId;
 }
 
-export function createThreadOperations({ changes, db }: CoreContext, activeAnswers: ActiveAnswers) {
+export function createThreadOperations(context: CoreContext, activeAnswers: ActiveAnswers) {
+  const { changes, db } = context;
   /** Unsent composer text by `getDraftKey`. */
   const drafts = new Map<string, string>();
 
@@ -57,6 +59,7 @@ export function createThreadOperations({ changes, db }: CoreContext, activeAnswe
       await db.deleteFrom('chatThreads').where('id', '=', threadId).execute();
       activeAnswers.getAnswer(threadId)?.controller.abort();
       drafts.delete(threadId);
+      eraseDeletedContent(context);
       changes.emit({ topic: 'threads', id: threadId });
     },
   };

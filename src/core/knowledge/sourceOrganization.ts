@@ -1,4 +1,5 @@
 import { fail, succeed, type Outcome } from '../runtime/outcome';
+import { eraseDeletedContent } from '../runtime/writeAheadLog';
 import { createYielder } from '../runtime/yielder';
 import { toSingleLine } from '../text/normalizeText';
 import { resolveCategoryId } from './categories';
@@ -70,6 +71,7 @@ export function createSourceOrganization(context: KnowledgeContext) {
       changes.emit({ topic: 'categories' });
       changes.emit({ topic: 'imports' });
       await deleteDiscardedFiles(context);
+      eraseDeletedContent(context);
     },
   };
 }

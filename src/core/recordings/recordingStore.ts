@@ -3,6 +3,7 @@ import type { Insertable, Selectable } from 'kysely';
 import type { ContentDatabase } from '../database/ContentDatabase';
 import type { RecordingTables } from '../database/tables/recordings';
 import type { CoreContext } from '../runtime/CoreContext';
+import { eraseDeletedContent } from '../runtime/writeAheadLog';
 import { deleteUnreferencedFile, markFileReferenced, markFileUnreferenced } from './audioFiles';
 import { indexTitle } from './search/searchEntries';
 
@@ -54,6 +55,7 @@ export async function removeRecording(
   onRowDeleted?.();
   context.changes.emit({ topic: 'recordings', id });
   await deleteUnreferencedFile(context, deletedRow.filePath);
+  eraseDeletedContent(context);
 }
 
 /** Returns evenly spaced amplitudes from 0 to 1, or null until the recording is prepared. */

@@ -1,13 +1,16 @@
 import { sql } from 'kysely';
 
 import type { CoreContext } from '../runtime/CoreContext';
+import { eraseDeletedContent } from '../runtime/writeAheadLog';
 
 const PAGE_SIZE = 30;
 
 /** Insertion order, which a change of the phone's clock cannot disturb. */
 const rowId = sql<number>`rowid`;
 
-export function createHistory({ changes, db }: CoreContext) {
+export function createHistory(context: CoreContext) {
+  const { changes, db } = context;
+
   return {
     /** Newest first. `cursor` is the previous page's `nextCursor`. */
     async listTranslations(cursor: number | null = null) {
@@ -24,10 +27,12 @@ export function createHistory({ changes, db }: CoreContext) {
     },
     async deleteTranslation(id: string): Promise<void> {
       await db.deleteFrom('translations').where('id', '=', id).execute();
+      eraseDeletedContent(context);
       changes.emit({ topic: 'translations' });
     },
     async deleteAllTranslations(): Promise<void> {
       await db.deleteFrom('translations').execute();
+      eraseDeletedContent(context);
       changes.emit({ topic: 'translations' });
     },
   };

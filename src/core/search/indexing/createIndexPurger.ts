@@ -4,6 +4,7 @@ import type { ContentDatabase } from '../../database/ContentDatabase';
 import { throwIfAborted } from '../../runtime/abort';
 import type { CoreContext } from '../../runtime/CoreContext';
 import { createWorker, type Worker } from '../../runtime/worker';
+import { truncateWriteAheadLog } from '../../runtime/writeAheadLog';
 import { createYielder } from '../../runtime/yielder';
 
 // FTS5 can erase a row in place, which rewrites a page per term, or mark it and drop it in a merge of the whole index.
@@ -86,8 +87,7 @@ export function createIndexPurger({ db, tasks }: CoreContext, onChunksDeleted: (
       isMerging = await mergeIndex(db, PAGES_PER_MERGE_STEP);
     }
 
-    // The write-ahead log still holds the pages as they were before the deletion.
-    await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
+    await truncateWriteAheadLog(db);
     await sql`DELETE FROM deletedChunks WHERE chunkId IN (${selectIds(chunkIds)})`.execute(db);
     return true;
   }

@@ -1,13 +1,11 @@
-import { readFileSync } from 'node:fs';
-
 import { createTestServices } from '../../../../test/support/createTestServices';
+import { readDatabaseFiles } from '../../../../test/support/databaseFiles';
 import {
   addSource,
   createLongBody,
   findSourceIds,
   insertPendingSource,
 } from '../../../../test/support/search';
-import { CONTENT_DATABASE_PATH } from '../../runtime/storagePaths';
 
 const createServicesWithoutModels = () => createTestServices({ hasModels: false });
 
@@ -18,11 +16,6 @@ async function waitForFirstChunk({ context }) {
 
 async function readIndexedBody({ services }, sourceId) {
   return (await services.search.listSourcePassages(sourceId)).map(({ text }) => text).join('\n\n');
-}
-
-function readDatabaseFiles({ adapters }) {
-  const path = adapters.fileStore.resolvePath(CONTENT_DATABASE_PATH);
-  return readFileSync(path, 'latin1') + readFileSync(`${path}-wal`, 'latin1');
 }
 
 test('indexes at launch a source that was committed but not indexed', async () => {

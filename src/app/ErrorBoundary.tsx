@@ -24,7 +24,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   override render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen scroll>
+      <Screen list>
         <LoadErrorState onRetry={() => this.setState({ hasError: false })} />
       </Screen>
     );

@@ -10,6 +10,7 @@ import { useCategoryName } from '../state/useCategoryName';
 import { Button } from '../ui/Button';
 import { renderContentScrollView } from '../ui/ContentScrollView';
 import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
 import { Sheet } from '../ui/Sheet';
 import { SheetRow } from '../ui/SheetRow';
 import { useSheetAction } from '../ui/useSheetAction';
@@ -63,7 +64,7 @@ export function CategoryPicker({ onSelect, selectedCategoryId, title, ...sheetPr
                 aria-checked={isSelected}
                 label={getCategoryName(category)}
                 color={isSelected ? 'accent' : 'text'}
-                leading={<Icon icon={Folder} color={isSelected ? 'accent' : 'secondaryText'} />}
+                leading={<IconTile icon={Folder} size={36} />}
                 trailing={isSelected && <Icon icon={Check} color="accent" strokeWidth={2.5} />}
                 onPress={() => closeThenRun(() => onSelect(category.id))}
               />

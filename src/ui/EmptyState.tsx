@@ -1,10 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconTile, type IconTileProps } from './IconTile';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radii, spacing, type Tone } from './tokens';
+
+/** A phone in landscape has room only for the text and the action. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 500;
 
 type Tile = Omit<IconTileProps, 'size'>;
 
@@ -23,24 +26,27 @@ type EmptyStateProps = {
 /** An empty or error state, centred in the free space. Put it in a scrolling parent for large text. */
 export function EmptyState({ icon, tone, tiles, title, message, actions, style }: EmptyStateProps) {
   const { colors } = useTheme();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
-    <View style={[styles.container, style]}>
-      <View style={styles.illustration}>
-        {icon && <IconTile icon={icon} tone={tone} size={72} />}
-        {tiles && (
-          <>
-            <View style={styles.leftTile}>
-              <IconTile {...tiles[0]} size={64} />
-            </View>
-            <View style={[styles.centerTile, { backgroundColor: colors.background }]}>
-              <IconTile {...tiles[1]} size={80} />
-            </View>
-            <View style={styles.rightTile}>
-              <IconTile {...tiles[2]} size={64} />
-            </View>
-          </>
-        )}
-      </View>
+    <View style={[styles.container, !hasIllustration && styles.compact, style]}>
+      {hasIllustration && (
+        <View style={styles.illustration}>
+          {icon && <IconTile icon={icon} tone={tone} size={72} />}
+          {tiles && (
+            <>
+              <View style={styles.leftTile}>
+                <IconTile {...tiles[0]} size={64} />
+              </View>
+              <View style={[styles.centerTile, { backgroundColor: colors.background }]}>
+                <IconTile {...tiles[1]} size={80} />
+              </View>
+              <View style={styles.rightTile}>
+                <IconTile {...tiles[2]} size={64} />
+              </View>
+            </>
+          )}
+        </View>
+      )}
       <Text heading variant="title" align="center">
         {title}
       </Text>
@@ -65,6 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxxl,
   },
+  compact: { maxWidth: 480, paddingVertical: spacing.sm },
   illustration: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -45,5 +45,5 @@ export function SearchField({ style, ...props }: SearchFieldProps) {
 
 const styles = StyleSheet.create({
   field: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md, borderRadius: radii.tile },
-  input: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.sm },
+  input: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.sm },
 });

@@ -39,14 +39,11 @@ test('a load error', async ({ app, page, capture, problems }) => {
   problems.splice(0);
 });
 
-test('a list that is loading', async ({ app, page, capture }) => {
-  await app.open({ start: 'models' });
-  await app.evaluate(({ services }) => services.knowledge.createNote({ title: 'Budget', body: '960 euros' }));
-  await expect(page.getByText('Budget')).toBeVisible();
-  await app.evaluate(({ services }) => {
-    services.knowledge.listSources = () => new Promise(() => {});
-  });
-  await page.getByRole('button', { name: /^General,/ }).click();
+test('a library that is loading', async ({ app, page, capture }) => {
+  await app.open({ start: 'samples' });
+  await page.getByRole('searchbox').fill('sleep');
+  await app.evaluate(({ services }) => void (services.knowledge.listSources = () => new Promise(() => {})));
+  await page.getByRole('searchbox').clear();
   await capture('knowledge-loading');
 });
 

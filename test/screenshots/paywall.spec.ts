@@ -1,9 +1,36 @@
+import { openNewChat, submitQuestion } from '../e2e/support/chat';
+import { openTranslate, submitText } from '../e2e/support/translate';
 import { expect, test } from './support/fixtures';
 
 async function openPaywall(page) {
   await page.getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /Pro/ }).first().click();
 }
+
+function useUpQuota(app, kind) {
+  return app.evaluate(async ({ services: { billing } }, quotaKind) => {
+    let reservation;
+    while ((reservation = await billing.reserveQuota(quotaKind))) await reservation.commit();
+  }, kind);
+}
+
+test('no questions left', async ({ app, page, capture }) => {
+  await app.open({ start: 'samples' });
+  await useUpQuota(app, 'chatQuestions');
+  await openNewChat(page);
+  await submitQuestion(page, 'What is the participant budget?');
+  await expect(page.getByText('$24.99', { exact: true })).toBeVisible();
+  await capture('paywall-reason-questions', { narrow: true });
+});
+
+test('no translations left', async ({ app, page, capture }) => {
+  await app.open({ start: 'models' });
+  await useUpQuota(app, 'translations');
+  await openTranslate(page);
+  await submitText(page, 'Good morning.');
+  await expect(page.getByText('$24.99', { exact: true })).toBeVisible();
+  await capture('paywall-reason-translations');
+});
 
 test('the offer and an active pass', async ({ app, page, capture }) => {
   await app.open({ controls: { store: 'hang' } });

@@ -17,7 +17,27 @@ test('settings and its sheets', async ({ app, page, capture }) => {
     await page.keyboard.press('Escape');
     await expect(page.getByRole('dialog')).toBeHidden();
   }
+});
+
+test('settings with Pro, and scrolled', async ({ app, page, capture }) => {
+  await app.open({ start: 'models' });
+  await app.evaluate(({ adapters }) => adapters.purchaseGateway.grantPermanent());
+  await app.evaluate(({ services }) => services.billing.restorePurchases());
+  await pressButton(page, 'Settings');
+  await capture('settings-pro');
+
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 900);
   await capture('settings-scrolled');
+});
+
+test('the backup reminder', async ({ app, page, capture }) => {
+  await app.open({ start: 'samples' });
+  await app.evaluate(({ services }) => void (services.backup.isReminderDue = async () => true));
+  await page.getByRole('searchbox').fill('sleep');
+  await page.getByRole('searchbox').clear();
+  await expect(page.getByRole('button', { name: 'Back up now' })).toBeVisible();
+  await capture('knowledge-backup-reminder');
 });
 
 test('the pages of settings', async ({ app, page, capture }) => {

@@ -49,6 +49,18 @@ test('too long', async ({ app, page, capture }) => {
   await getButton(page, 'Transcribe').click();
   await expect(getButton(page, 'Get Pro')).toBeVisible();
   await capture('workspace-too-long');
+
+  await getButton(page, 'Get Pro').click();
+  await expect(page.getByText('$24.99', { exact: true })).toBeVisible();
+  await capture('paywall-reason-transcription-length');
+});
+
+test('a recording that was deleted', async ({ app, page, capture }) => {
+  await importLecture(app);
+  await app.evaluate(({ services }) => void (services.recordings.getRecording = async () => null));
+  await page.getByRole('tab', { name: 'Recordings' }).click();
+  await getButton(page, /^Lecture 7/).click();
+  await capture('workspace-deleted');
 });
 
 test('no speech', async ({ app, page, capture }) => {

@@ -13,6 +13,7 @@ import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { spacing, typography } from '../../ui/tokens';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 
 const DURATIONS = ['month', 'year'] as const;
 
@@ -29,9 +30,10 @@ export function PassPicker({ offers, expiresAt, selectedDuration, onSelect }: Pa
   const { colors } = useTheme();
   const { clock } = useAdapters();
   const { formatDate } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
-    <View role="radiogroup" style={styles.passes}>
+    <View role="radiogroup" style={[styles.passes, !isNarrowScreen && styles.row]}>
       {DURATIONS.map((duration) => {
         const isSelected = duration === selectedDuration;
         const price = offers?.find((offer) => offer.duration === duration)?.displayPrice;
@@ -41,7 +43,11 @@ export function PassPicker({ offers, expiresAt, selectedDuration, onSelect }: Pa
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(duration)}
-            style={[styles.pass, { borderColor: isSelected ? colors.accent : colors.border }]}
+            style={[
+              styles.pass,
+              !isNarrowScreen && styles.column,
+              { borderColor: isSelected ? colors.accent : colors.border },
+            ]}
           >
             <View style={styles.nameRow}>
               <Text weight="semibold" style={styles.name}>
@@ -70,8 +76,10 @@ export function PassPicker({ offers, expiresAt, selectedDuration, onSelect }: Pa
 }
 
 const styles = StyleSheet.create({
-  passes: { flexDirection: 'row', gap: spacing.sm },
-  pass: { flex: 1, padding: 14, borderWidth: 2 },
+  passes: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  pass: { padding: 14, borderWidth: 2 },
   nameRow: { flexDirection: 'row', gap: spacing.xs, paddingBottom: spacing.sm },
   name: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { NavigationHeader } from '../../ui/NavigationHeader';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useIsShortScreen } from '../../ui/useIsShortScreen';
 import { PassPicker } from './PassPicker';
 import { PaywallHeading } from './PaywallHeading';
 import { PaywallNotice } from './PaywallNotice';
@@ -21,6 +22,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const entitlement = useAtomValue(useServices().billing.entitlementAtom);
   const flow = usePurchaseFlow();
+  // On a short screen the passes come before the comparison, so that their prices are in view.
+  const isShortScreen = useIsShortScreen();
   const price = flow.offers?.find(({ duration }) => duration === flow.duration)?.displayPrice;
   const isFree = entitlement.tier === 'free';
   const isOffering = isFree || (entitlement.tier === 'pro_timed' && flow.isExtending);
@@ -42,7 +45,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         disabled={!flow.offers}
         onPress={() => flow.purchase.run()}
       />
-      <Text variant="secondary" color="secondaryText" align="center">
+      <Text variant="secondary" color="secondaryText" align="center" maxFontSizeMultiplier={1.4}>
         {price ? t('paywall.noRenewalWithPrice', { price }) : t('paywall.noRenewal')}
       </Text>
     </>
@@ -64,11 +67,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       footer={isOffering ? purchaseFooter : activeFooter}
     >
       <View style={styles.heading}>
-        <IconTile icon={InfinityIcon} tone="solid" size={56} />
+        {!isShortScreen && <IconTile icon={InfinityIcon} tone="solid" size={56} />}
         <PaywallHeading entitlement={entitlement} reason={route.params?.reason} />
       </View>
       <PaywallNotice entitlement={entitlement} flow={flow} isOffering={isOffering} />
-      <PlanComparison />
+      {!isShortScreen && <PlanComparison />}
       {isOffering && !flow.isStoreUnreachable && (
         <PassPicker
           offers={flow.offers}
@@ -77,11 +80,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           onSelect={flow.setDuration}
         />
       )}
+      {isShortScreen && <PlanComparison />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.lg },
+  content: { gap: spacing.lg, paddingTop: spacing.md },
   heading: { gap: spacing.lg, paddingHorizontal: spacing.xs },
 });

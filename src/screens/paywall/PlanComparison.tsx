@@ -7,10 +7,12 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 
 function ComparisonRow({ feature, limit }: { feature: string; limit: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View
       accessible
@@ -18,7 +20,7 @@ function ComparisonRow({ feature, limit }: { feature: string; limit: string }) {
       aria-label={t('paywall.comparison.row', { feature, limit })}
       style={[styles.row, styles.featureRow, { borderColor: colors.border }]}
     >
-      <Text variant="secondary" style={styles.feature}>
+      <Text variant="secondary" style={isNarrowScreen ? styles.featureLine : styles.feature}>
         {feature}
       </Text>
       <Text variant="secondary" color="secondaryText" style={styles.value}>
@@ -34,10 +36,11 @@ function ComparisonRow({ feature, limit }: { feature: string; limit: string }) {
 export function PlanComparison() {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.row}>
-        <View style={styles.feature} />
+        {!isNarrowScreen && <View style={styles.feature} />}
         <Text variant="caption" color="secondaryText" style={styles.value}>
           {t('paywall.comparison.free')}
         </Text>
@@ -65,12 +68,15 @@ const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs, paddingRight: 0 },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    columnGap: spacing.sm,
     paddingVertical: spacing.sm,
     paddingRight: spacing.sm,
   },
   featureRow: { minHeight: MIN_TOUCH_SIZE, borderTopWidth: 1 },
   feature: { flex: 1.6 },
+  featureLine: { width: '100%' },
   value: { flex: 1 },
 });

@@ -97,13 +97,14 @@ export function StorageScreen() {
           }}
         />
       )}
-      {!data && (isError ? <LoadErrorState onRetry={refetch} /> : <LoadingState />)}
+      {!data && (isError ? <LoadErrorState onRetry={refetch} /> : <LoadingState style={styles.loading} />)}
     </SettingsPage>
   );
 }
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md },
+  loading: { paddingHorizontal: 0 },
   summary: { gap: spacing.xs },
   bar: {
     flexDirection: 'row',

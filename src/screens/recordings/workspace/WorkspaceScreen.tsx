@@ -1,10 +1,12 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { LoadErrorState } from '../../../components/LoadErrorState';
 import { useWorkspaceContent } from '../../../state/queries/workspace';
 import type { ScreenProps } from '../../../state/routes';
 import { Button } from '../../../ui/Button';
+import { ContentScrollView } from '../../../ui/ContentScrollView';
 import { EmptyState } from '../../../ui/EmptyState';
 import { LoadingState } from '../../../ui/LoadingState';
 import { NavigationHeader } from '../../../ui/NavigationHeader';
@@ -21,18 +23,22 @@ export function WorkspaceScreen({ route: { params }, navigation }: ScreenProps<'
   if (content) return <Workspace content={content} params={params} positionMsAtom={positionMsAtom} />;
 
   return (
-    <Screen scroll background="surface" header={<NavigationHeader onBack={goBack} />}>
+    <Screen list background="surface" header={<NavigationHeader onBack={goBack} />}>
       {content === undefined &&
         (isError ? <LoadErrorState onRetry={refetch} /> : <LoadingState variant="text" />)}
       {content === null && (
-        <EmptyState
-          icon={FileX}
-          tone="neutral"
-          title={t('workspace.missing.title')}
-          message={t('workspace.missing.message')}
-          actions={<Button variant="soft" label={t('common.done')} onPress={goBack} />}
-        />
+        <ContentScrollView contentContainerStyle={styles.missing}>
+          <EmptyState
+            icon={FileX}
+            tone="neutral"
+            title={t('workspace.missing.title')}
+            message={t('workspace.missing.message')}
+            actions={<Button variant="soft" label={t('common.back')} onPress={goBack} />}
+          />
+        </ContentScrollView>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ missing: { flexGrow: 1 } });

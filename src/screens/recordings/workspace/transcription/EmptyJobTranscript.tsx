@@ -22,7 +22,7 @@ export function EmptyJobTranscript({ hasFailed }: { hasFailed: boolean }) {
         />
       ) : (
         <>
-          <LoadingState variant="text" style={styles.lines} />
+          <LoadingState variant="text" />
           <Text variant="secondary" color="secondaryText" align="center" style={styles.message}>
             {t('workspace.job.arrivingText')}
           </Text>
@@ -34,6 +34,5 @@ export function EmptyJobTranscript({ hasFailed }: { hasFailed: boolean }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  lines: { padding: spacing.xl },
   message: { paddingHorizontal: spacing.xxxl, paddingVertical: spacing.sm },
 });

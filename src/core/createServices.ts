@@ -8,6 +8,7 @@ import { createModelService } from './models/createModelService';
 import { createPlaybackService } from './playback/createPlaybackService';
 import { createRecordingService } from './recordings/createRecordingService';
 import type { CoreContext } from './runtime/CoreContext';
+import { createYielder } from './runtime/yielder';
 import { createSearchService } from './search/createSearchService';
 import { createShareInbox } from './sharing/createShareInbox';
 import { createTranscriptionService } from './transcription/createTranscriptionService';
@@ -18,12 +19,15 @@ export type Services = Awaited<ReturnType<typeof createServices>>;
 
 /** Builds the services on `context` and resumes their durable work. */
 export async function createServices(context: CoreContext) {
+  const yieldToEventLoop = createYielder();
   const billing = createBillingService(context);
   const models = createModelService(context);
+  await yieldToEventLoop();
   const inference = createInferenceScheduler(context, { models });
   const search = createSearchService(context, { models, inference });
   const knowledge = createKnowledgeService(context, { models, inference, search });
   const recordings = createRecordingService(context, { knowledge });
+  await yieldToEventLoop();
   const playback = createPlaybackService(context, { recordings });
   const transcripts = createTranscriptService(context, { knowledge });
   const transcription = createTranscriptionService(context, { billing, models, inference });
@@ -35,6 +39,7 @@ export async function createServices(context: CoreContext) {
 
   // A service starts after the services that it depends on.
   for (const service of [billing, models, search, knowledge, recordings, transcription, chat, shareInbox]) {
+    await yieldToEventLoop();
     await service.start();
   }
 

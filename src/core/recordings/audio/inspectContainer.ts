@@ -1,8 +1,11 @@
-import { ADTS, type Input } from 'mediabunny';
+import { ADTS, EncodedPacketSink, type Input, type InputAudioTrack } from 'mediabunny';
 
 import type { FileStore } from '../../../ports/FileStore';
 import { throwIfAborted } from '../../runtime/abort';
+import { createYielder } from '../../runtime/yielder';
 import { CONTAINER_EXTENSIONS, withMediaInput } from './mediaInput';
+
+const SCAN_STEP_SECONDS = 2;
 
 export interface ContainerInfo {
   extension: string;
@@ -25,10 +28,25 @@ async function readContainerInfo(input: Input): Promise<ContainerInfo> {
   };
 }
 
+/** ADTS states no duration. `computeDuration` would parse all its frames and yield only between reads. */
+async function scanDurationSeconds(track: InputAudioTrack): Promise<number> {
+  const sink = new EncodedPacketSink(track);
+  const yieldToEventLoop = createYielder();
+  for (let seconds = 0; ; seconds += SCAN_STEP_SECONDS) {
+    const packet = await sink.getPacket(seconds, { metadataOnly: true });
+    const endSeconds = packet ? packet.timestamp + packet.duration : 0;
+    if (endSeconds + SCAN_STEP_SECONDS <= seconds) return endSeconds;
+    await yieldToEventLoop();
+  }
+}
+
 async function readDurationMs(input: Input): Promise<number | null> {
   const [track] = await input.getAudioTracks();
   if (!track) return null;
-  const seconds = (await track.getDurationFromMetadata()) ?? (await track.computeDuration());
+  const seconds =
+    (await input.getFormat()) === ADTS
+      ? await scanDurationSeconds(track)
+      : ((await track.getDurationFromMetadata()) ?? (await track.computeDuration()));
   return Math.round(seconds * 1000);
 }
 

@@ -35,6 +35,7 @@ function useNavigationTheme() {
   }, [scheme, colors]);
 }
 
+// No screen has `getId`: it reorders the stack, after which react-native-screens 4.26 can stop delivering touches.
 export function RootNavigator() {
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
@@ -54,10 +55,11 @@ export function RootNavigator() {
         <Stack.Screen name="SourceDetail" component={SourceDetailScreen} />
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
+        {/* On iOS 26 the back swipe starts anywhere on the screen, which includes the scrubber. */}
         <Stack.Screen
           name="Workspace"
           component={WorkspaceScreen}
-          getId={({ params }) => params.recordingId}
+          options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="TranslationHistory" component={TranslationHistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useAtom } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -15,7 +16,8 @@ export function ShareRouter() {
   const openDestination = useEffectEvent((target: ShareDestination) => {
     switch (target.kind) {
       case 'recording':
-        return navigation.navigate('Workspace', { recordingId: target.recordingId });
+        // `navigate` would reuse an open workspace, which can hold unsaved edits.
+        return navigation.dispatch(StackActions.push('Workspace', { recordingId: target.recordingId }));
       case 'source':
         return navigation.navigate('SourceDetail', { sourceId: target.sourceId });
       case 'recordingList':

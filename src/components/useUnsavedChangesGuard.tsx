@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../state/routes';
@@ -28,6 +28,9 @@ export function useUnsavedChangesGuard({ hasChanges, onSave, onDiscard }: GuardO
   }
 
   usePreventRemove(hasChanges, ({ data }) => confirmLeave(() => navigation.dispatch(data.action)));
+
+  // A share can open a screen above this one, and the pending request would then remove that screen too.
+  useEffect(() => navigation.addListener('blur', () => setRequest(null)), [navigation]);
 
   const save = useAction(async () => {
     if (await onSave()) request?.leave();

@@ -30,6 +30,13 @@ export function useTranscriptEditor(
   const [isEditing, setIsEditing] = useState(isTextDifferent);
   const hasChanges = isEditing && isTextDifferent;
 
+  // Saved edits end when the query refetches. Otherwise they would hide a later change of their paragraphs.
+  const [previousParagraphs, setPreviousParagraphs] = useState(paragraphs);
+  if (paragraphs !== previousParagraphs) {
+    setPreviousParagraphs(paragraphs);
+    if (!isEditing) setEdits({});
+  }
+
   const announceRestoredDraft = useEffectEvent(() => {
     if (hasChanges) showToast({ message: t('workspace.editor.draftRestored') });
   });

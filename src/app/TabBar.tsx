@@ -12,7 +12,8 @@ import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
-import { MAX_CONTENT_WIDTH, spacing } from '../ui/tokens';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../ui/tokens';
+import { useIsLandscapePhone } from '../ui/useIsLandscapePhone';
 
 const TABS = {
   Knowledge: { icon: LibraryBig, labelKey: 'common.tabs.knowledge' },
@@ -27,6 +28,7 @@ const MAX_LABEL_SCALE = 1.2;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLandscapePhone = useIsLandscapePhone();
   const barStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -48,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 role="tab"
                 aria-label={t(labelKey)}
                 aria-selected={isSelected}
-                style={styles.tab}
+                style={[styles.tab, isLandscapePhone && styles.inlineTab]}
                 onPress={() => {
                   navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
                   navigation.navigate(route.name);
@@ -76,4 +78,5 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  inlineTab: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
 });

@@ -16,7 +16,6 @@ export function BackupReminder() {
 
   return (
     <Notice
-      tone="neutral"
       icon={Archive}
       message={t('settings.backup.reminder')}
       action={{ label: t('settings.backup.create'), onPress: () => navigation.navigate('Backup') }}

@@ -1,13 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconTile, type IconTileProps } from './IconTile';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radii, spacing, type Tone } from './tokens';
-
-/** A phone in landscape has room only for the text and the action. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 500;
+import { useIsLandscapePhone } from './useIsLandscapePhone';
 
 type Tile = Omit<IconTileProps, 'size'>;
 
@@ -26,7 +24,7 @@ type EmptyStateProps = {
 /** An empty or error state, centred in the free space. Put it in a scrolling parent for large text. */
 export function EmptyState({ icon, tone, tiles, title, message, actions, style }: EmptyStateProps) {
   const { colors } = useTheme();
-  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const hasIllustration = !useIsLandscapePhone();
   return (
     <View style={[styles.container, !hasIllustration && styles.compact, style]}>
       {hasIllustration && (

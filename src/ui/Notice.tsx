@@ -59,7 +59,13 @@ export function Notice({ tone = 'info', icon, title, message, action, onDismiss,
         ) : null}
         <Text variant="secondary">{message}</Text>
         {action && (
-          <Button {...action} variant="plain" size="compact" color={foreground} style={styles.action} />
+          <Button
+            {...action}
+            variant="plain"
+            size="compact"
+            color={tone === 'neutral' ? 'accent' : foreground}
+            style={styles.action}
+          />
         )}
       </View>
       {onDismiss && (

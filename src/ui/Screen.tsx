@@ -6,11 +6,14 @@ import { ContentScrollView } from './ContentScrollView';
 import { IsHeadingHiddenContext, ScrollContainerContext } from './scrollContexts';
 import { useTheme } from './theme';
 import { MAX_CONTENT_WIDTH, spacing } from './tokens';
+import { useIsLandscapePhone } from './useIsLandscapePhone';
+
+const SIDE_FOOTER_WIDTH = 320;
 
 type ScreenProps = {
   /** Pinned above the content. */
   header?: ReactNode;
-  /** Pinned below the content and above the keyboard, with 16 points of side padding. */
+  /** Pinned below the content, or beside it on a phone in landscape. It has 16 points of side padding. */
   footer?: ReactNode;
   /** `surface` is for long text: white in light mode, the normal background in dark mode. */
   background?: 'background' | 'surface';
@@ -40,11 +43,16 @@ export function Screen({
   const [isHeadingHidden, setIsHeadingHidden] = useState(false);
 
   const hasFooter = Boolean(footer);
+  const isFooterBeside = useIsLandscapePhone() && hasFooter;
   const insetHeight = bottomInset ? insets.bottom : 0;
   const contentInset = (scroll || list) && !hasFooter ? insetHeight : 0;
   const scrollContainer = useMemo(
-    () => ({ bottomInset: contentInset, hasFooter, onHeadingHiddenChange: setIsHeadingHidden }),
-    [contentInset, hasFooter],
+    () => ({
+      bottomInset: contentInset,
+      hasFooter: hasFooter && !isFooterBeside,
+      onHeadingHiddenChange: setIsHeadingHidden,
+    }),
+    [contentInset, hasFooter, isFooterBeside],
   );
   const rootStyle = {
     backgroundColor: background === 'surface' ? colors.readingBackground : colors.background,
@@ -56,21 +64,24 @@ export function Screen({
 
   return (
     <View style={[styles.root, rootStyle]}>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.column}>
-        <IsHeadingHiddenContext value={isHeadingHidden}>{header}</IsHeadingHiddenContext>
-        <ScrollContainerContext value={scrollContainer}>
-          {scroll ? (
-            <ContentScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.scrollContent, contentStyle]}
-            >
-              {children}
-            </ContentScrollView>
-          ) : (
-            <View style={[styles.root, contentStyle]}>{children}</View>
-          )}
-        </ScrollContainerContext>
-        {hasFooter && <View style={styles.footer}>{footer}</View>}
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        style={[styles.column, isFooterBeside && styles.twoColumns]}
+      >
+        <View style={styles.root}>
+          <IsHeadingHiddenContext value={isHeadingHidden}>{header}</IsHeadingHiddenContext>
+          <ScrollContainerContext value={scrollContainer}>
+            {scroll ? (
+              <ContentScrollView contentContainerStyle={[styles.scrollContent, contentStyle]}>
+                {children}
+              </ContentScrollView>
+            ) : (
+              <View style={[styles.root, contentStyle]}>{children}</View>
+            )}
+          </ScrollContainerContext>
+        </View>
+        {hasFooter && <View style={[styles.footer, isFooterBeside && styles.sideFooter]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -79,6 +90,8 @@ export function Screen({
 const styles = StyleSheet.create({
   root: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  twoColumns: { flexDirection: 'row', maxWidth: MAX_CONTENT_WIDTH + SIDE_FOOTER_WIDTH },
+  sideFooter: { justifyContent: 'flex-end', width: SIDE_FOOTER_WIDTH },
   scrollContent: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

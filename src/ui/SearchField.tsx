@@ -8,6 +8,9 @@ import { TextInput, type TextInputProps } from './TextInput';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from './tokens';
 
+// The placeholder cannot wrap.
+const MAX_TEXT_SCALE = 1.6;
+
 type SearchFieldProps = Omit<TextInputProps, 'style' | 'variant'> & {
   value: string;
   onChangeText: (text: string) => void;
@@ -27,6 +30,7 @@ export function SearchField({ style, ...props }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         {...props}
         style={styles.input}
       />

@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flex: 1 },
   pass: { padding: 14, borderWidth: 2 },
-  nameRow: { flexDirection: 'row', gap: spacing.xs, paddingBottom: spacing.sm },
+  // Growing keeps both prices on one line when only one name wraps.
+  nameRow: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs, paddingBottom: spacing.sm },
   name: { flex: 1 },
 });

@@ -18,6 +18,7 @@ import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { radii, spacing } from '../../../ui/tokens';
+import { useIsNarrowScreen } from '../../../ui/useIsNarrowScreen';
 import { FreeLimitCaption } from '../FreeLimitCaption';
 import { useImportRecordings } from './useImportRecordings';
 
@@ -47,6 +48,7 @@ export function CaptureActions() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isRecording = useIsRecording();
+  const isNarrowScreen = useIsNarrowScreen();
   const { importAudio, importLibraryVideos, importVideoFiles } = useImportRecordings();
   const [isVideoSheetVisible, setIsVideoSheetVisible] = useState(false);
   return (
@@ -55,7 +57,7 @@ export function CaptureActions() {
       <View style={styles.buttons}>
         <ImportButton icon={FileMusic} label={t('recordings.importAudio')} onPress={importAudio} />
         <Button
-          icon={Mic}
+          icon={isNarrowScreen ? undefined : Mic}
           variant={isRecording ? 'dangerSoft' : 'danger'}
           label={t(isRecording ? 'recordings.showRecorder' : 'recordings.record')}
           onPress={() => navigation.navigate('Recorder')}

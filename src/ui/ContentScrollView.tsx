@@ -36,6 +36,8 @@ export function ContentScrollView({ component: Component = ScrollView, ...props 
     <View style={styles.container}>
       <Component
         scrollEventThrottle={16}
+        // With the default, the first tap only closes the keyboard, also in a Sheet that is rendered inside.
+        keyboardShouldPersistTaps="handled"
         {...props}
         {...handlers}
         contentContainerStyle={[contentStyle, bottomInset > 0 && { paddingBottom }]}

@@ -71,7 +71,6 @@ export function OptionSheet<Value extends string | number>({
         renderScrollComponent={renderContentScrollView}
         keyExtractor={(option) => String(option.value)}
         initialNumToRender={16}
-        keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         style={search && styles.searchableList}
         ListEmptyComponent={

@@ -94,11 +94,7 @@ export function Sheet(props: SheetProps) {
           <SheetPanel visible={visible} onDismiss={requestDismissal} header={header}>
             <ScrollContainerContext value={scrollContainer}>
               {scroll ? (
-                <ContentScrollView
-                  alwaysBounceVertical={false}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
+                <ContentScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
                   {description}
                   {children}
                 </ContentScrollView>

@@ -74,11 +74,7 @@ export function NewThreadSuggestions({
   if (source === undefined) return <LoadingState variant="text" />;
 
   return (
-    <ContentScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-    >
+    <ContentScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
       {source ? (
         <>
           <EmptyState

@@ -35,7 +35,6 @@ export function TurnList({ turns, scope, actions, onLoadOlder }: TurnListProps) 
       initialNumToRender={4}
       windowSize={9}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>

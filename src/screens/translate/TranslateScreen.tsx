@@ -75,7 +75,6 @@ export function TranslateScreen() {
       <ContentScrollView
         ref={scrollRef}
         stickyHeaderIndices={isShortScreen ? [] : [0]}
-        keyboardShouldPersistTaps="handled"
         onContentSizeChange={() => followsOutput && scrollRef.current?.scrollToEnd()}
         contentContainerStyle={styles.content}
       >

@@ -109,7 +109,6 @@ export function ScopeOptions(props: ScopeOptionsProps) {
         data={sources}
         renderScrollComponent={renderContentScrollView}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
         style={styles.list}
         onEndReached={() => {
           if (!isSearching && allSources.hasNextPage) void allSources.fetchNextPage({ cancelRefetch: false });

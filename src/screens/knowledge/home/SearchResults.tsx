@@ -40,7 +40,6 @@ export function SearchResults({ query, selection, onClear }: SearchResultsProps)
       data={results}
       renderScrollComponent={renderContentScrollView}
       keyExtractor={({ source }) => source.id}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListHeaderComponent={count > 0 ? <SectionHeader title={heading} action={selectAction} /> : null}

@@ -23,7 +23,7 @@ export function SearchResultList({ query, onClear }: { query: string; onClear: (
   if (!results) return <LoadingState style={styles.loading} />;
   if (results.length === 0) {
     return (
-      <ContentScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+      <ContentScrollView contentContainerStyle={styles.emptyContent}>
         <EmptyState
           icon={SearchX}
           tone="neutral"
@@ -49,7 +49,6 @@ export function SearchResultList({ query, onClear }: { query: string; onClear: (
       ListHeaderComponent={<SectionHeader title={t(titleKey, { count })} />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

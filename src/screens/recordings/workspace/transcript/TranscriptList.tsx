@@ -110,7 +110,6 @@ export function TranscriptList(props: TranscriptListProps) {
         renderItem={renderParagraph}
         renderScrollComponent={renderScrollView}
         initialScrollIndex={initialIndex}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode={onChangeText ? 'interactive' : 'on-drag'}
         contentContainerStyle={styles.content}
       />

@@ -27,7 +27,7 @@ export function ConversationScreen(props: ScreenProps<'Conversation'>) {
   const { chat } = useServices();
   const threadId = route.params?.threadId;
   const { data: thread } = useThread(threadId);
-  const { data: turns, isError, refetch, hasNextPage, fetchNextPage } = useTurns(threadId);
+  const { data: turns, isError, refetch, loadNextPage } = useTurns(threadId);
   const actions = useQuestionActions(props);
   const { threadSheets, openSheet } = useThreadSheets(() => navigation.goBack());
   const [isScopePickerVisible, setIsScopePickerVisible] = useState(false);
@@ -47,8 +47,7 @@ export function ConversationScreen(props: ScreenProps<'Conversation'>) {
       return <NewThreadSuggestions scope={scope} onAsk={actions.ask} onSelectScope={selectScope} />;
     if (isError) return <LoadErrorState onRetry={refetch} />;
     if (!turns) return <LoadingState variant="text" />;
-    const loadOlderTurns = () => hasNextPage && void fetchNextPage({ cancelRefetch: false });
-    return <TurnList turns={turns} scope={scope} actions={actions} onLoadOlder={loadOlderTurns} />;
+    return <TurnList turns={turns} scope={scope} actions={actions} onLoadOlder={loadNextPage} />;
   }
 
   const header = (

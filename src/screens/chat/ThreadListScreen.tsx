@@ -25,7 +25,7 @@ import { useThreadSheets } from './useThreadSheets';
 export function ThreadListScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: threads, isError, refetch, hasNextPage, fetchNextPage } = useThreads();
+  const { data: threads, isError, refetch, loadNextPage } = useThreads();
   const { threadSheets, openSheet } = useThreadSheets();
   const startThread = () => navigation.navigate('Conversation');
 
@@ -53,7 +53,7 @@ export function ThreadListScreen() {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<ModelSetupPrompt set="language" style={styles.listPrompt} />}
-        onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
+        onEndReached={loadNextPage}
         renderItem={({ item, index }) => (
           <ThreadRow
             {...getRowPosition(index, threads.length)}

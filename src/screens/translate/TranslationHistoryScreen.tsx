@@ -23,7 +23,7 @@ export function TranslationHistoryScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { translation } = useServices();
-  const { data: translations, isError, refetch, hasNextPage, fetchNextPage } = useTranslationHistory();
+  const { data: translations, isError, refetch, loadNextPage } = useTranslationHistory();
   const [isClearSheetVisible, setIsClearSheetVisible] = useState(false);
   const [idToDelete, setIdToDelete] = useState<string | null>(null);
   const clearHistory = useAction(translation.clearHistory);
@@ -55,7 +55,7 @@ export function TranslationHistoryScreen() {
         renderScrollComponent={renderContentScrollView}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HistoryCard translation={item} onDelete={() => setIdToDelete(item.id)} />}
-        onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
+        onEndReached={loadNextPage}
         contentContainerStyle={styles.list}
       />
     );

@@ -1,17 +1,16 @@
-import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
 import type { ThreadCursor } from '../../core/chat/threadStore';
 import type { SearchScope } from '../../core/search/SearchScope';
 import { useServices } from '../services';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useThreads() {
   const { chat } = useServices();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['threads', 'list'],
-    initialPageParam: null as ThreadCursor | null,
-    queryFn: ({ pageParam }) => chat.listThreads(pageParam),
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.threads),
+    loadPage: (cursor: ThreadCursor | null) => chat.listThreads(cursor),
+    getItems: (page) => page.threads,
   });
 }
 
@@ -26,12 +25,11 @@ export function useThread(threadId: string | undefined) {
 /** Newest first. */
 export function useTurns(threadId: string | undefined) {
   const { chat } = useServices();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['messages', threadId],
-    initialPageParam: null as number | null,
-    queryFn: threadId === undefined ? skipToken : ({ pageParam }) => chat.listTurns(threadId, pageParam),
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.turns),
+    loadPage:
+      threadId === undefined ? undefined : (cursor: number | null) => chat.listTurns(threadId, cursor),
+    getItems: (page) => page.turns,
   });
 }
 

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { createExcerpt } from '../../core/knowledge/createExcerpt';
 import type { DraftTarget } from '../../core/knowledge/drafts';
@@ -6,6 +6,7 @@ import type { Source, SourceCursor, SourceFilter } from '../../core/knowledge/so
 import { splitTextBlocks } from '../../core/knowledge/splitTextBlocks';
 import type { TextRange } from '../../core/text/TextRange';
 import { useAdapters, useServices } from '../services';
+import { usePagedQuery } from './usePagedQuery';
 
 const TOPIC_STRIP_LENGTH = 20;
 
@@ -26,12 +27,10 @@ export function useTopics() {
 
 export function useSources(filter: SourceFilter) {
   const { knowledge } = useServices();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['sources', 'list', filter],
-    initialPageParam: null as SourceCursor | null,
-    queryFn: ({ pageParam }) => knowledge.listSources(filter, pageParam),
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.sources),
+    loadPage: (cursor: SourceCursor | null) => knowledge.listSources(filter, cursor),
+    getItems: (page) => page.sources,
   });
 }
 

@@ -1,15 +1,15 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { RecordingCursor } from '../../core/recordings/listRecordings';
 import { useServices } from '../services';
+import { usePagedQuery } from './usePagedQuery';
 
-export function useRecordingPages() {
+export function useRecordings() {
   const { recordings } = useServices();
-  return useInfiniteQuery({
-    queryKey: ['recordings', 'pages'],
-    queryFn: ({ pageParam }) => recordings.listRecordings(pageParam),
-    initialPageParam: null as RecordingCursor | null,
-    getNextPageParam: (page) => page.nextCursor,
+  return usePagedQuery({
+    queryKey: ['recordings', 'list'],
+    loadPage: (cursor: RecordingCursor | null) => recordings.listRecordings(cursor),
+    getItems: (page) => page.recordings,
   });
 }
 

@@ -1,17 +1,16 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAdapters, useServices } from '../services';
+import { usePagedQuery } from './usePagedQuery';
 
 /** Newest first. */
 export function useTranslationHistory() {
   const { translation } = useServices();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['translations', 'history'],
-    initialPageParam: null as number | null,
-    queryFn: ({ pageParam }) => translation.listHistory(pageParam),
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.translations),
+    loadPage: (cursor: number | null) => translation.listHistory(cursor),
+    getItems: (page) => page.translations,
   });
 }
 

@@ -92,7 +92,7 @@ export function ScopeOptions(props: ScopeOptionsProps) {
   const matches = useSourceSearch(query.trim());
   const isSearching = query.trim() !== '';
   const sources = isSearching ? matches.data?.map(({ source }) => source) : allSources.data;
-  const { isError, isFetching, refetch } = isSearching ? matches : allSources;
+  const { isError, refetch } = isSearching ? matches : allSources;
   if (isError) return <LoadErrorState onRetry={refetch} />;
 
   return (
@@ -110,13 +110,11 @@ export function ScopeOptions(props: ScopeOptionsProps) {
         renderScrollComponent={renderContentScrollView}
         keyExtractor={({ id }) => id}
         style={styles.list}
-        onEndReached={() => {
-          if (!isSearching && allSources.hasNextPage) void allSources.fetchNextPage({ cancelRefetch: false });
-        }}
+        onEndReached={isSearching ? undefined : allSources.loadNextPage}
         ListHeaderComponent={isSearching ? null : <WideScopeRows {...props} />}
         ListEmptyComponent={
           <Text color="secondaryText" align="center" style={styles.emptyMessage}>
-            {isSearching && !isFetching ? t('chat.scope.noResults') : null}
+            {isSearching && !matches.isFetching ? t('chat.scope.noResults') : null}
           </Text>
         }
         renderItem={({ item: { id, kind, title } }) => (

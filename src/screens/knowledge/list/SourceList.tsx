@@ -27,7 +27,7 @@ interface SourceListProps {
 export function SourceList({ filter, selection, header, emptyState }: SourceListProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: sources, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useSources(filter);
+  const { data: sources, isError, loadNextPage, refetch } = useSources(filter);
   const [sourceToDelete, setSourceToDelete] = useState<SourceSummary | null>(null);
 
   if (isError) return <LoadErrorState onRetry={refetch} />;
@@ -56,7 +56,7 @@ export function SourceList({ filter, selection, header, emptyState }: SourceList
         // A new source is inserted at the top, where it should come into view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
-        onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: !isFetching })}
+        onEndReached={loadNextPage}
         renderItem={({ item: source, index }) => {
           const position = getRowPosition(index, sources.length);
           return (

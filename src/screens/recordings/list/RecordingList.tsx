@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 
 import { LoadErrorState } from '../../../components/LoadErrorState';
 import type { RecordingSummary } from '../../../core/recordings/listRecordings';
-import { useRecordingPages } from '../../../state/queries/recordings';
+import { useRecordings } from '../../../state/queries/recordings';
 import { useServices } from '../../../state/services';
 import { useFormatters } from '../../../state/useFormatters';
 import { ActionSheet } from '../../../ui/ActionSheet';
@@ -62,8 +62,8 @@ function ListHeader() {
 export function RecordingList() {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const { data, isError, hasNextPage, fetchNextPage, refetch } = useRecordingPages();
-  const items = useMemo(() => groupByDay(data?.pages.flatMap((page) => page.recordings) ?? []), [data]);
+  const { data, isError, loadNextPage, refetch } = useRecordings();
+  const items = useMemo(() => groupByDay(data ?? []), [data]);
   const [menuTarget, setMenuTarget] = useState<RecordingSummary | null>(null);
   const [renameTarget, setRenameTarget] = useState<RecordingSummary | null>(null);
   const [deleteTarget, setDeleteTarget] = useState<RecordingSummary | null>(null);
@@ -94,7 +94,7 @@ export function RecordingList() {
         ListHeaderComponent={ListHeader}
         // A new recording or import appears at the top, and must not be scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
+        onEndReached={loadNextPage}
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SettingsButton } from '../../../components/SettingsButton';
-import { useRecordingPages } from '../../../state/queries/recordings';
+import { useRecordings } from '../../../state/queries/recordings';
 import { LargeTitleHeader } from '../../../ui/LargeTitleHeader';
 import { Screen } from '../../../ui/Screen';
 import { SearchField } from '../../../ui/SearchField';
@@ -16,7 +16,7 @@ export function RecordingsScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
-  const isLibraryEmpty = useRecordingPages().data?.pages[0]?.recordings.length === 0;
+  const isLibraryEmpty = useRecordings().data?.length === 0;
 
   const header = (
     <>

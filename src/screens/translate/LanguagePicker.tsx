@@ -1,8 +1,9 @@
+import type { TFunction } from 'i18next';
 import { useAtomValue } from 'jotai';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -20,21 +21,14 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 
-/** A button with one side's language. Its sheet lists recent languages first, then the others by name. */
-export function LanguagePicker({ side, disabled }: { side: keyof LanguagePair; disabled: boolean }) {
-  const { t, i18n } = useTranslation();
-  const { colors } = useTheme();
-  const { translation } = useServices();
-  const selectedCode = useAtomValue(translation.pairAtom)[side];
-  const recentCodes = useAtomValue(translation.recentLanguagesAtom);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
+/** Lists recent languages first, then the others by name. */
+function listOptions(t: TFunction, locale: string, recentCodes: readonly LanguageCode[]) {
   const getName = (code: LanguageCode) => t(`languageNames.${code}`);
-  const collator = new Intl.Collator(i18n.language);
-  const otherCodes = LANGUAGE_CODES.filter((code) => !recentCodes.includes(code)).sort((a, b) =>
-    collator.compare(getName(a), getName(b)),
+  const collator = new Intl.Collator(locale);
+  const otherCodes = LANGUAGE_CODES.filter((code) => !recentCodes.includes(code)).sort((first, second) =>
+    collator.compare(getName(first), getName(second)),
   );
-  const options = [...recentCodes, ...otherCodes].map((code) => {
+  return [...recentCodes, ...otherCodes].map((code) => {
     const { nativeName } = getLanguage(code);
     return {
       value: code,
@@ -43,6 +37,18 @@ export function LanguagePicker({ side, disabled }: { side: keyof LanguagePair; d
       icon: recentCodes.includes(code) ? Clock : Globe,
     };
   });
+}
+
+/** A button with one side's language, and the sheet that changes it. */
+export function LanguagePicker({ side, disabled }: { side: keyof LanguagePair; disabled: boolean }) {
+  const { t, i18n } = useTranslation();
+  const { colors } = useTheme();
+  const { translation } = useServices();
+  const selectedCode = useAtomValue(translation.pairAtom)[side];
+  const recentCodes = useAtomValue(translation.recentLanguagesAtom);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const options = useMemo(() => listOptions(t, i18n.language, recentCodes), [t, i18n.language, recentCodes]);
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -52,7 +58,7 @@ export function LanguagePicker({ side, disabled }: { side: keyof LanguagePair; d
   return (
     <>
       <Pressable
-        aria-label={t(`translate.picker.${side}Label`, { language: getName(selectedCode) })}
+        aria-label={t(`translate.picker.${side}Label`, { language: t(`languageNames.${selectedCode}`) })}
         disabled={disabled}
         onPress={openSheet}
         style={[styles.button, { backgroundColor: colors.surface }]}

@@ -1,16 +1,15 @@
-import { atom, useAtomValue } from 'jotai';
 import type { LucideIcon } from 'lucide-react-native';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import Film from 'lucide-react-native/icons/film';
 import Folder from 'lucide-react-native/icons/folder';
 import Images from 'lucide-react-native/icons/images';
 import Mic from 'lucide-react-native/icons/mic';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../../state/routes';
-import { useServices } from '../../../state/services';
+import { useIsRecording } from '../../../state/useIsRecording';
 import { ActionSheet } from '../../../ui/ActionSheet';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
@@ -36,11 +35,6 @@ function ImportButton({ icon, label, onPress }: { icon: LucideIcon; label: strin
       </Text>
     </Pressable>
   );
-}
-
-function useIsRecording(): boolean {
-  const { stateAtom } = useServices().recordings.recorder;
-  return useAtomValue(useMemo(() => atom((get) => get(stateAtom) !== null), [stateAtom]));
 }
 
 /** Record, Import audio and Import video. */

@@ -8,6 +8,7 @@ import type { TurnFailureCode, TurnResult } from '../../../core/translation/voic
 import { useSpeakableLanguages } from '../../../state/queries/translate';
 import { useServices } from '../../../state/services';
 import { useAction } from '../../../state/useAction';
+import { useIsRecording } from '../../../state/useIsRecording';
 import { announce } from '../../../ui/announce';
 import { useOpenRemedy } from '../useOpenRemedy';
 
@@ -16,13 +17,13 @@ export type VoiceMode = ReturnType<typeof useVoiceMode>;
 /** `isVisible` is true while voice mode is on the screen. */
 export function useVoiceMode({ isVisible }: { isVisible: boolean }) {
   const { t } = useTranslation();
-  const { models, recordings, translation } = useServices();
+  const { models, translation } = useServices();
   const { conversation } = translation;
   const openRemedy = useOpenRemedy();
   const pair = useAtomValue(translation.pairAtom);
   const turn = useAtomValue(conversation.turnAtom);
   const readySets = useAtomValue(models.readySetsAtom);
-  const isRecording = useAtomValue(recordings.recorder.stateAtom) !== null;
+  const isRecording = useIsRecording();
   const voices = useSpeakableLanguages({ enabled: isVisible });
   const [failureCode, setFailureCode] = useState<TurnFailureCode | null>(null);
 

@@ -9,6 +9,7 @@ import type { SearchScope } from '../../core/search/SearchScope';
 import { useThread, useTurns } from '../../state/queries/chat';
 import type { ScreenProps } from '../../state/routes';
 import { useServices } from '../../state/services';
+import { useLeaveScreen } from '../../state/useLeaveScreen';
 import { IconButton } from '../../ui/IconButton';
 import { LoadingState } from '../../ui/LoadingState';
 import { NavigationHeader } from '../../ui/NavigationHeader';
@@ -29,7 +30,7 @@ export function ConversationScreen(props: ScreenProps<'Conversation'>) {
   const { data: thread } = useThread(threadId);
   const { data: turns, isError, refetch, loadNextPage } = useTurns(threadId);
   const actions = useQuestionActions(props);
-  const { threadSheets, openSheet } = useThreadSheets(() => navigation.goBack());
+  const { threadSheets, openSheet } = useThreadSheets(useLeaveScreen());
   const [isScopePickerVisible, setIsScopePickerVisible] = useState(false);
 
   const scope = thread?.scope ?? route.params?.scope ?? { kind: 'all' };

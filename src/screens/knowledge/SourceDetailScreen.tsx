@@ -87,7 +87,7 @@ function SourceDetail({ source, params }: { source: Source; params: RootRoutes['
           <Button
             icon={MessageCircle}
             label={t('knowledge.detail.ask')}
-            onPress={() => navigation.push('Conversation', { scope: { kind: 'source', sourceId } })}
+            onPress={() => navigation.navigate('Conversation', { scope: { kind: 'source', sourceId } })}
           />
         )
       }

@@ -63,7 +63,7 @@ export function SourceListScreen({ navigation, route: { params } }: ScreenProps<
     <Button
       icon={MessageCircle}
       label={t('knowledge.list.ask')}
-      onPress={() => navigation.push('Conversation', { scope: { kind: 'category', categoryId } })}
+      onPress={() => navigation.navigate('Conversation', { scope: { kind: 'category', categoryId } })}
     />
   );
 

@@ -19,7 +19,8 @@ function RelatedSourceCard({ source }: { source: SourceSummary }) {
     <Card
       variant="outline"
       style={styles.card}
-      onPress={() => navigation.push('SourceDetail', { sourceId: source.id })}
+      // A second tap during the transition must not push the screen again.
+      onPress={() => navigation.isFocused() && navigation.push('SourceDetail', { sourceId: source.id })}
     >
       <SourceKindTile kind={source.kind} />
       <View style={styles.texts}>

@@ -43,7 +43,7 @@ export function SourceChips({ source, onOpenSheet }: SourceChipsProps) {
           key={topic}
           icon={Hash}
           label={topic}
-          onPress={() => navigation.push('SourceList', { topic })}
+          onPress={() => navigation.navigate('SourceList', { topic })}
         />
       ))}
       <Chip icon={Pencil} label={t('knowledge.topics.edit')} onPress={() => onOpenSheet('topics')} />

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { CategoryPicker } from '../../../components/CategoryPicker';
 import { MAX_TITLE_LENGTH } from '../../../core/knowledge/limits';
 import type { Source } from '../../../core/knowledge/sourceQueries';
-import { useAppNavigation } from '../../../state/routes';
 import { useServices } from '../../../state/services';
 import { useAction, useShowFailure } from '../../../state/useAction';
+import { useLeaveScreen } from '../../../state/useLeaveScreen';
 import { ActionSheet } from '../../../ui/ActionSheet';
 import { TextPromptSheet } from '../../../ui/TextPromptSheet';
 import { DeleteSourcesSheet } from '../DeleteSourcesSheet';
@@ -25,7 +25,7 @@ interface SourceSheetsProps {
 
 export function SourceSheets({ source, openSheet, onOpenSheet }: SourceSheetsProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const leaveScreen = useLeaveScreen();
   const { knowledge } = useServices();
   const showFailure = useShowFailure();
   const closeSheet = () => onOpenSheet(null);
@@ -81,8 +81,7 @@ export function SourceSheets({ source, openSheet, onOpenSheet }: SourceSheetsPro
         sourceIds={openSheet === 'delete' ? [source.id] : []}
         sourceTitle={source.title}
         onClose={closeSheet}
-        // The user can have gone back during a long deletion.
-        onDeleted={() => navigation.isFocused() && navigation.goBack()}
+        onDeleted={leaveScreen}
       />
     </>
   );

@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
+import { useBackButton } from '../../../state/useBackButton';
 
 export type SourceSelection = ReturnType<typeof useSourceSelection>;
 
@@ -9,22 +8,14 @@ export function useSourceSelection() {
   const [selectedIds, setSelectedIds] = useState<readonly string[] | null>(null);
   const isSelecting = selectedIds !== null;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  const stopSelecting = () => setSelectedIds(null);
+  useBackButton(isSelecting ? stopSelecting : undefined);
 
   return {
     selectedIds,
     isSelecting,
     startSelecting: () => setSelectedIds([]),
-    stopSelecting: () => setSelectedIds(null),
+    stopSelecting,
     selectSources: (sourceIds: readonly string[]) => setSelectedIds(sourceIds),
     toggleSource: (sourceId: string) =>
       setSelectedIds((ids) =>

@@ -6,20 +6,18 @@ import { useAppNavigation } from '../../../state/routes';
 import { useAdapters, useServices } from '../../../state/services';
 import { useAction, useShowFailure } from '../../../state/useAction';
 import { useFormatters } from '../../../state/useFormatters';
+import { useLeaveScreen } from '../../../state/useLeaveScreen';
 
 /** Starts a recording when the screen opens, unless one is running, and leaves the screen when the user ends it. */
 export function useRecorderActions() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const leaveScreen = useLeaveScreen();
   const { clock, haptics } = useAdapters();
   const { recorder } = useServices().recordings;
   const { formatDate, formatTimeOfDay } = useFormatters();
   const showFailure = useShowFailure();
   const [failureCode, setFailureCode] = useState<RecorderStartFailureCode | null>(null);
-
-  function leaveScreen(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   function openRecording(recordingId: string): void {
     recorder.dismissAutoStop();

@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import type { Recording } from '../../../../core/recordings/recordingStore';
 import { formatTimestamp } from '../../../../i18n/formatters';
 import { useBookmarkTimes } from '../../../../state/queries/workspace';
-import { useAppNavigation } from '../../../../state/routes';
 import { useServices } from '../../../../state/services';
+import { useLeaveScreen } from '../../../../state/useLeaveScreen';
 import { ActionSheet, type SheetAction } from '../../../../ui/ActionSheet';
 import { IconButton } from '../../../../ui/IconButton';
 import { OptionSheet } from '../../../../ui/OptionSheet';
@@ -29,7 +29,7 @@ export function MoreButton({
 }) {
   const { t } = useTranslation();
   const { playback } = useServices();
-  const navigation = useAppNavigation();
+  const leaveScreen = useLeaveScreen();
   const bookmarkTimesMs = useBookmarkTimes(recording.id);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const closeSheet = () => setSheetName(null);
@@ -82,7 +82,7 @@ export function MoreButton({
       <DeleteRecordingSheet
         recording={sheetName === 'delete' ? recording : null}
         onClose={closeSheet}
-        onDeleted={() => navigation.goBack()}
+        onDeleted={leaveScreen}
       />
     </>
   );

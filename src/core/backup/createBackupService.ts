@@ -12,9 +12,10 @@ import { createSettingAtom } from '../runtime/settingAtom';
 import { TEMPORARY_DIRECTORY } from '../runtime/storagePaths';
 import { isStorageFullError } from '../runtime/storageReserve';
 import { withKeepAwake } from '../runtime/withKeepAwake';
+import type { CheckedBackup } from './backupFormat';
 import { hasMuchNewContent } from './backupReminder';
 import { measureLibrary } from './measureLibrary';
-import { readBackup, type CheckedBackup } from './readBackup';
+import { readBackup } from './readBackup';
 import { stageEmptyLibrary, stageLibrary } from './stagedLibrary';
 import { writeBackup, type ArchiveJob } from './writeBackup';
 

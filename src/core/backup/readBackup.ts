@@ -1,39 +1,25 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { type } from 'arktype';
-import { sql } from 'kysely';
 
 import type { Adapters } from '../../ports/Adapters';
 import type { ExternalFile, FileStore } from '../../ports/FileStore';
-import type { ContentDatabase } from '../database/ContentDatabase';
-import { NewerDatabaseError } from '../database/openDatabase';
 import { throwIfAborted } from '../runtime/abort';
 import { fail, succeed, type Outcome } from '../runtime/outcome';
 import { CONTENT_DATABASE_PATH } from '../runtime/storagePaths';
 import { hasStorageFor, isStorageFullError } from '../runtime/storageReserve';
 import {
   BACKUP_FORMAT_VERSION,
-  listReferencedPaths,
   MANIFEST_NAME,
   manifestSchema,
-  withDatabaseCopy,
   type BackupManifest,
+  type CheckedBackup,
 } from './backupFormat';
+import { checkDatabase } from './checkDatabase';
 import { rebaseLibraryPath } from './stagedLibrary';
 import type { ArchiveJob } from './writeBackup';
 
-export interface CheckedBackup {
-  /** Holds the verified library, ready to be staged. */
-  libraryDirectory: string;
-  createdAt: number;
-  sourceCount: number;
-  recordingCount: number;
-}
-
 type RestoreFailureCode =
   'backup_unrecognized' | 'backup_damaged' | 'backup_newer' | 'import_unreadable' | 'insufficient_storage';
-
-/** SQLite's messages for SQLITE_NOTADB, SQLITE_CORRUPT and another schema. The drivers expose no common code. */
-const DAMAGED_DATABASE_MESSAGE = /not a database|malformed|no such (table|column)|already exists/;
 
 const versionSchema = type('string.json.parse').to({ formatVersion: 'number' });
 
@@ -48,27 +34,6 @@ async function readManifest(
   if (content instanceof type.errors) return fail('backup_unrecognized');
   if (content.formatVersion > BACKUP_FORMAT_VERSION) return fail('backup_newer');
   return manifestSchema.allows(content) ? succeed(content) : fail('backup_damaged');
-}
-
-async function isDatabaseIntact(db: ContentDatabase, manifest: BackupManifest): Promise<boolean> {
-  const { rows } = await sql<{ quick_check: string }>`PRAGMA quick_check`.execute(db);
-  const includedPaths = new Set(manifest.files.map(({ path }) => path));
-  return (
-    rows[0]?.quick_check === 'ok' && (await listReferencedPaths(db)).every((path) => includedPaths.has(path))
-  );
-}
-
-/** These rows name files that a backup does not hold. */
-async function deleteFileJobs(db: ContentDatabase): Promise<void> {
-  await db.deleteFrom('sourceImports').execute();
-  await db.deleteFrom('discardedSourceFiles').execute();
-  await db.deleteFrom('unreferencedAudioFiles').execute();
-}
-
-async function countRows(db: ContentDatabase, table: 'sources' | 'recordings'): Promise<number> {
-  return (
-    await db.selectFrom(table).select(db.fn.countAll<number>().as('rowCount')).executeTakeFirstOrThrow()
-  ).rowCount;
 }
 
 /** Turns a rejection of `step` into `code`, for steps whose libraries have no error type for bad input. */
@@ -110,34 +75,6 @@ async function extractArchive(
 
 async function isFileIntact(fileStore: FileStore, path: string, sha256: string): Promise<boolean> {
   return (await fileStore.getSizeBytes(path)) !== null && (await fileStore.computeSha256(path)) === sha256;
-}
-
-/** Checks the database of the library in `libraryDirectory`, and brings it to the current format. */
-async function checkDatabase(
-  adapters: Adapters,
-  libraryDirectory: string,
-  manifest: BackupManifest,
-): Promise<Outcome<CheckedBackup, RestoreFailureCode>> {
-  try {
-    return await withDatabaseCopy(
-      adapters,
-      rebaseLibraryPath(CONTENT_DATABASE_PATH, libraryDirectory),
-      async (db) => {
-        if (!(await isDatabaseIntact(db, manifest))) return fail('backup_damaged');
-        await deleteFileJobs(db);
-        return succeed({
-          libraryDirectory,
-          createdAt: manifest.createdAt,
-          sourceCount: await countRows(db, 'sources'),
-          recordingCount: await countRows(db, 'recordings'),
-        });
-      },
-    );
-  } catch (error) {
-    if (error instanceof NewerDatabaseError) return fail('backup_newer');
-    if (DAMAGED_DATABASE_MESSAGE.test(String(error))) return fail('backup_damaged');
-    throw error;
-  }
 }
 
 /** Extracts and verifies a backup without touching the current library. */

@@ -3,15 +3,11 @@ import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed, type Outcome } from '../runtime/outcome';
 import { CONTENT_DATABASE_PATH } from '../runtime/storagePaths';
 import { hasStorageFor } from '../runtime/storageReserve';
-import {
-  BACKUP_FORMAT_VERSION,
-  listReferencedPaths,
-  MANIFEST_NAME,
-  withDatabaseCopy,
-  type BackupManifest,
-} from './backupFormat';
+import { BACKUP_FORMAT_VERSION, MANIFEST_NAME, type BackupManifest } from './backupFormat';
+import { listReferencedPaths, withDatabaseCopy } from './databaseCopy';
 import { measureLibrary } from './measureLibrary';
-import { writeReadableText, writeTextFile } from './writeReadableText';
+import { writeReadableText } from './writeReadableText';
+import { writeTextFile } from './writeTextFile';
 
 export interface ArchiveJob {
   /** An empty directory for working copies, which the caller deletes. */

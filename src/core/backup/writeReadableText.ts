@@ -5,11 +5,10 @@ import { throwIfAborted } from '../runtime/abort';
 import { createYielder } from '../runtime/yielder';
 import { foldText } from '../text/foldText';
 import { formatTranscript } from '../transcripts/formatTranscript';
+import { writeTextFile } from './writeTextFile';
 
 const PAGE_SIZE = 200;
 const MAX_SLUG_LENGTH = 40;
-/** Up to 4,096 code points, so that a piece never ends inside a surrogate pair. */
-const TEXT_PIECE = /[^]{1,4096}/gu;
 
 /** File names are ASCII, so the number makes a name unique and the first line holds the full title. */
 function getTextFileName(fileNumber: number, title: string): string {
@@ -17,17 +16,6 @@ function getTextFileName(fileNumber: number, title: string): string {
     .replace(/[^a-z0-9]+/g, '-')
     .slice(0, MAX_SLUG_LENGTH);
   return `${`${String(fileNumber).padStart(5, '0')}-${slug}`.replace(/-+/g, '-').replace(/-$/, '')}.txt`;
-}
-
-export async function writeTextFile(fileStore: FileStore, path: string, text: string): Promise<void> {
-  const yieldToEventLoop = createYielder();
-  let offsetBytes = 0;
-  for (const [piece] of text.matchAll(TEXT_PIECE)) {
-    const bytes = new TextEncoder().encode(piece);
-    await fileStore.writeBytes(path, offsetBytes, bytes);
-    offsetBytes += bytes.length;
-    await yieldToEventLoop();
-  }
 }
 
 async function readSourceText(db: ContentDatabase, sourceId: string, title: string): Promise<string> {

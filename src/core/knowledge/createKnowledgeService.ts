@@ -4,6 +4,7 @@ import { isAbortError } from '../runtime/abort';
 import type { CoreContext } from '../runtime/CoreContext';
 import { fail, succeed } from '../runtime/outcome';
 import type { SearchService } from '../search/createSearchService';
+import { getSourceText, isTooLongToEdit, listPageRangesWithoutText } from './bodyQueries';
 import { createCategoryOperations } from './categories';
 import { createImageTextReader } from './createImageTextReader';
 import { deleteDraft, getDraft, saveDraft, type Draft, type DraftTarget } from './drafts';
@@ -15,9 +16,6 @@ import { createSourceOrganization } from './sourceOrganization';
 import {
   countSources,
   getSource,
-  getSourceText,
-  isTooLongToEdit,
-  listPageRangesWithoutText,
   listSourceIds,
   listSources,
   listSourceSummaries,

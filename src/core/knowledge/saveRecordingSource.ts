@@ -1,7 +1,7 @@
+import type { SourceText } from './bodyQueries';
 import { resolveCategoryId } from './categories';
 import type { KnowledgeContext } from './KnowledgeContext';
 import { normalizeTitle } from './names';
-import type { SourceText } from './sourceQueries';
 import { insertSource, replaceSourceContent } from './sourceStore';
 import { extractTopics } from './topics/extractTopics';
 

@@ -2,9 +2,9 @@ import type { Insertable, Updateable } from 'kysely';
 
 import type { ContentDatabase } from '../database/ContentDatabase';
 import type { KnowledgeTables } from '../database/tables/knowledge';
+import type { SourceText } from './bodyQueries';
 import { resolveCategoryId } from './categories';
 import { getNameKey } from './names';
-import type { SourceText } from './sourceQueries';
 
 // These functions write several tables, so each takes a transaction.
 

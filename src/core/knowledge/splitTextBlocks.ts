@@ -1,7 +1,7 @@
 import type { BodyAnchor } from '../database/tables/knowledge';
 import { createYielder } from '../runtime/yielder';
 import { findBreakOffset } from '../text/findBreakOffset';
-import type { SourceText } from './sourceQueries';
+import type { SourceText } from './bodyQueries';
 
 /** About one screen, so that scrolling to a block brings any passage in it into view. */
 const MAX_BLOCK_LENGTH = 700;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CheckedBackup } from '../../core/backup/readBackup';
+import type { CheckedBackup } from '../../core/backup/backupFormat';
 import { useServices } from '../../state/services';
 import { useAction } from '../../state/useAction';
 import { useFormatters } from '../../state/useFormatters';

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CheckedBackup } from '../../core/backup/readBackup';
+import type { CheckedBackup } from '../../core/backup/backupFormat';
 import { useAdapters, useReopenSession, useServices } from '../../state/services';
 import { useAction, useShowFailure } from '../../state/useAction';
 import { useFormatters } from '../../state/useFormatters';

@@ -2,7 +2,7 @@ import type { Adapters } from '../../../ports/Adapters';
 import type { ImportFailureCode, ImportKind, TextStatus } from '../../database/tables/knowledge';
 import { fail, succeed, type Outcome } from '../../runtime/outcome';
 import { isStorageFullError } from '../../runtime/storageReserve';
-import type { SourceText } from '../sourceQueries';
+import type { SourceText } from '../bodyQueries';
 import { getImportPaths } from './importRules';
 import { readPdfFile, type PdfReadOptions } from './readPdfFile';
 import { readTextFile } from './readTextFile';

@@ -3,8 +3,8 @@ import type { BodyAnchor } from '../../database/tables/knowledge';
 import { throwIfAborted } from '../../runtime/abort';
 import { fail, succeed, type Outcome } from '../../runtime/outcome';
 import { createYielder } from '../../runtime/yielder';
+import type { SourceText } from '../bodyQueries';
 import { MAX_BODY_LENGTH, MAX_PDF_PAGE_COUNT } from '../limits';
-import type { SourceText } from '../sourceQueries';
 import { cleanPageText } from './cleanPageText';
 
 export interface PdfReadOptions {

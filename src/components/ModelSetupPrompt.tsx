@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ModelSetId } from '../core/models/modelCatalog';
-import { isMoving } from '../core/models/modelSetState';
+import { isDownloadActive } from '../core/models/modelSetState';
 import { useAppNavigation } from '../state/routes';
 import { useServices } from '../state/services';
 import { useFormatters } from '../state/useFormatters';
@@ -30,7 +30,7 @@ export function ModelSetupPrompt({ set: setId, style }: ModelSetupPromptProps) {
   const isReady = useAtomValue(models.readySetsAtom).includes(setId);
   if (!set || isReady) return null;
 
-  const isDownloading = isMoving(set) || set.phase === 'queued';
+  const isDownloading = isDownloadActive(set) || set.phase === 'queued';
   const title = isDownloading ? t('models.prompt.downloadingTitle') : t('models.setUp');
   const message = isDownloading
     ? t('models.prompt.downloadingMessage', {

@@ -3,8 +3,8 @@ import type { ContentDatabase } from '../database/ContentDatabase';
 const REMINDER_SOURCE_COUNT = 20;
 const REMINDER_AUDIO_MS = 2 * 3_600_000;
 
-/** True when enough was added after `sinceTime` that losing the phone would be costly. */
-export async function hasMuchNewContent(db: ContentDatabase, sinceTime: number): Promise<boolean> {
+/** True when the source count or the audio duration added after `sinceTime` reaches its threshold. */
+export async function exceedsReminderThreshold(db: ContentDatabase, sinceTime: number): Promise<boolean> {
   const sources = await db
     .selectFrom('sources')
     .select('id')

@@ -13,7 +13,7 @@ import { TEMPORARY_DIRECTORY } from '../runtime/storagePaths';
 import { isStorageFullError } from '../runtime/storageReserve';
 import { withKeepAwake } from '../runtime/withKeepAwake';
 import type { CheckedBackup } from './backupFormat';
-import { hasMuchNewContent } from './backupReminder';
+import { exceedsReminderThreshold } from './backupReminder';
 import { measureLibrary } from './measureLibrary';
 import { readBackup } from './readBackup';
 import { stageEmptyLibrary, stageLibrary } from './stagedLibrary';
@@ -118,7 +118,10 @@ export function createBackupService(context: CoreContext, { recordings }: { reco
     cancel: () => cancelJob(),
     measureLibrary: () => measureLibrary(fileStore),
     isReminderDue: () =>
-      hasMuchNewContent(db, Math.max(store.get(lastBackupAtAtom) ?? 0, store.get(reminderDismissedAtAtom))),
+      exceedsReminderThreshold(
+        db,
+        Math.max(store.get(lastBackupAtAtom) ?? 0, store.get(reminderDismissedAtAtom)),
+      ),
     dismissReminder(): void {
       store.set(reminderDismissedAtAtom, clock.now());
       changes.emit({ topic: 'backups' });

@@ -100,7 +100,7 @@ export async function writeBackup(
   await zipArchiver.zipDirectory(contentDirectory, archivePath, (fraction) =>
     job.onProgress((1 + fraction) / 2),
   );
-  // Frees the room that saving the archive elsewhere on this phone needs.
+  // Frees the storage that saving the archive elsewhere on this phone needs.
   await fileStore.delete(contentDirectory);
   throwIfAborted(job.signal);
   return succeed();

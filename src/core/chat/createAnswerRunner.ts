@@ -34,7 +34,7 @@ export function createAnswerRunner(
   { billing, models, inference, search }: AnswerDependencies,
   activeAnswers: ActiveAnswers,
 ) {
-  async function generateOrRecover(
+  async function generateOrKeepPartialAnswer(
     request: AnswerRequest,
     activeAnswer: ActiveAnswer,
   ): Promise<GeneratedAnswer> {
@@ -55,7 +55,7 @@ export function createAnswerRunner(
   }
 
   async function locateCitations(answer: GeneratedAnswer, question: string): Promise<CitationRow[]> {
-    const yieldIfDue = createYielder();
+    const yieldToEventLoop = createYielder();
     const rows: CitationRow[] = [];
     for (const [index, passage] of answer.passages.entries()) {
       const number = index + 1;
@@ -69,14 +69,14 @@ export function createAnswerRunner(
         startMs,
         pageNumber: passage.pageNumber,
       });
-      await yieldIfDue();
+      await yieldToEventLoop();
     }
     return rows;
   }
 
-  async function admitAndAnswer({ answerId, storeTurn, ...job }: AnswerJob, activeAnswer: ActiveAnswer) {
+  async function answerQuestion({ answerId, storeTurn, ...job }: AnswerJob, activeAnswer: ActiveAnswer) {
     if (await isScopeDeleted(db, job.scope)) return fail('scope_deleted');
-    // The quota comes first, so that nobody downloads a model for a question that is then refused.
+    // The quota is checked before the model, so that a refused question never prompts a download.
     const reservation = await billing.reserveQuota('chatQuestions');
     if (!reservation) return fail('quota_exceeded');
     try {
@@ -85,7 +85,7 @@ export function createAnswerRunner(
       if (turnIndex === null) return fail('thread_deleted');
       changes.emit({ topic: 'messages', id: job.threadId });
 
-      const answer = await generateOrRecover({ ...job, turnIndex }, activeAnswer);
+      const answer = await generateOrKeepPartialAnswer({ ...job, turnIndex }, activeAnswer);
       const citations = await locateCitations(answer, job.question);
       const isSaved = await saveAnswer(db, { answerId, status: answer.status, text: answer.text, citations });
       if (isSaved && isCompleteAnswer(answer)) await reservation.commit();
@@ -99,7 +99,7 @@ export function createAnswerRunner(
   return async function runAnswerJob(job: AnswerJob) {
     if (activeAnswers.getAnswer(job.threadId)) return fail('answer_in_progress');
     const activeAnswer = activeAnswers.beginAnswer(job.threadId, job.answerId);
-    const outcome = admitAndAnswer(job, activeAnswer).finally(() => {
+    const outcome = answerQuestion(job, activeAnswer).finally(() => {
       activeAnswer.end();
       changes.emit({ topic: 'messages', id: job.threadId });
     });

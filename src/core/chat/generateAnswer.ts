@@ -41,7 +41,7 @@ async function findSummarySourceId(
   return source && asksForWholeSummary(question, source.title) ? source.id : undefined;
 }
 
-function declineWith(passages: readonly Passage[]): GeneratedAnswer {
+function createDeclinedAnswer(passages: readonly Passage[]): GeneratedAnswer {
   return { status: 'nothing_found', text: '', passages: passages.slice(0, CLOSEST_PASSAGE_COUNT) };
 }
 
@@ -63,7 +63,7 @@ export async function generateAnswer(
     const sourcePassages = await search.listSourcePassages(summarySourceId);
     return summarizeSource(inference, { question, passages: sourcePassages, activeAnswer, signal });
   }
-  if (task === 'answer' && (!isRelevant || passages.length === 0)) return declineWith(passages);
+  if (task === 'answer' && (!isRelevant || passages.length === 0)) return createDeclinedAnswer(passages);
 
   // Loading the model can take seconds, so the passages are shown before it.
   activeAnswer.setProgress({ phase: 'reading', passages });
@@ -75,7 +75,7 @@ export async function generateAnswer(
     parsePartial: parsePartialOutput,
   });
   const answer = parseOutput(output, promptPassages);
-  if (!answer) return declineWith(passages);
+  if (!answer) return createDeclinedAnswer(passages);
   if (!/[\p{L}\p{N}]/u.test(removeMarkers(answer.text))) return { status: 'failed', text: '', passages: [] };
   return { ...answer, status: isTruncated ? 'truncated' : 'answered' };
 }

@@ -18,7 +18,7 @@ export interface QuestionContext {
   scope: SearchScope;
 }
 
-function takeWithinBudget(turns: HistoryTurn[]): HistoryTurn[] {
+function takeTurnsWithinBudget(turns: HistoryTurn[]): HistoryTurn[] {
   let tokenCount = 0;
   return turns.filter(({ question, answer }) => {
     tokenCount += estimateTokenCount(question + answer);
@@ -54,5 +54,5 @@ export async function loadHistory(db: ContentDatabase, context: QuestionContext)
       question: truncateText(turn.question, MAX_HISTORY_QUESTION_LENGTH),
       answer: truncateText(removeMarkers(turn.answer), MAX_HISTORY_ANSWER_LENGTH),
     }));
-  return takeWithinBudget(allowedTurns).reverse();
+  return takeTurnsWithinBudget(allowedTurns).reverse();
 }

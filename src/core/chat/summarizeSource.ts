@@ -25,7 +25,7 @@ interface SummaryOptions {
 }
 
 async function splitIntoSections(passages: readonly Passage[]): Promise<Passage[][]> {
-  const yieldIfDue = createYielder();
+  const yieldToEventLoop = createYielder();
   const sections: Passage[][] = [];
   let freeTokenCount = 0;
   for (const passage of passages) {
@@ -36,7 +36,7 @@ async function splitIntoSections(passages: readonly Passage[]): Promise<Passage[
     }
     sections.at(-1)?.push(passage);
     freeTokenCount -= tokenCount;
-    await yieldIfDue();
+    await yieldToEventLoop();
   }
   return sections;
 }

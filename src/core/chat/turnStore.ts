@@ -47,15 +47,15 @@ export function insertTurn({ db, adapters }: CoreContext, turn: NewTurn): Promis
       .where('threadId', '=', threadId)
       .where('role', '=', 'user')
       .executeTakeFirstOrThrow();
-    const common = { threadId, turnIndex: (lastIndex ?? -1) + 1, createdAt };
+    const turnColumns = { threadId, turnIndex: (lastIndex ?? -1) + 1, createdAt };
     await transaction
       .insertInto('chatMessages')
       .values([
-        { ...common, id: adapters.idGenerator.createId(), role: 'user', status: null, text: question },
-        { ...common, id: answerId, role: 'assistant', status: 'interrupted', text: '' },
+        { ...turnColumns, id: adapters.idGenerator.createId(), role: 'user', status: null, text: question },
+        { ...turnColumns, id: answerId, role: 'assistant', status: 'interrupted', text: '' },
       ])
       .execute();
-    return common.turnIndex;
+    return turnColumns.turnIndex;
   });
 }
 

@@ -31,7 +31,7 @@ export async function saveUserHighlight(
     .selectFrom('paragraphs')
     .selectAll()
     .where('id', '=', paragraphId)
-    .executeTakeFirstOrThrow(() => new Error(`No paragraph has paragraphId ${paragraphId}`));
+    .executeTakeFirstOrThrow(() => new Error(`paragraphId (${paragraphId}) does not exist`));
   const paragraph = { ...row, segments: JSON.parse(row.segments) as ParagraphSegment[] };
   const end = Math.min(range?.end ?? Infinity, paragraph.text.length);
   const quote = createQuote(paragraph, trimRange(paragraph.text, { start: range?.start ?? 0, end }));
@@ -80,7 +80,8 @@ export async function replaceModelHighlights(
   const userHighlights = await listHighlights(transaction, recordingId);
   const isHighlightedByUser = ({ paragraphId, quote }: Quote) =>
     userHighlights.some(
-      (own) => own.paragraphId === paragraphId && !own.isChanged && own.quote.includes(quote),
+      (highlight) =>
+        highlight.paragraphId === paragraphId && !highlight.isChanged && highlight.quote.includes(quote),
     );
   const rows = verifiedQuotes
     .filter((quote) => !isHighlightedByUser(quote))

@@ -6,7 +6,7 @@ import { createQuote, type Quote, type QuotedParagraph } from './quotes';
 /** About five minutes of speech. A small model attends poorly to a longer list. */
 const SECTION_TOKEN_COUNT = 1200;
 const NUMBERING_TOKEN_COUNT = 5;
-/** Shorter sentences, such as "Okay.", are never worth quoting. */
+/** Shorter sentences, such as "Okay.", are not candidates. */
 const MIN_SENTENCE_TOKEN_COUNT = 5;
 const MAX_QUOTE_LENGTH = 400;
 
@@ -21,7 +21,7 @@ export interface Section {
 }
 
 async function listCandidates(paragraphs: readonly QuotedParagraph[]) {
-  const yieldIfDue = createYielder();
+  const yieldToEventLoop = createYielder();
   const candidates: { sentence: Quote; tokenCount: number }[] = [];
   for (const paragraph of paragraphs) {
     for (const range of splitSentences(paragraph.text, MAX_QUOTE_LENGTH)) {
@@ -30,7 +30,7 @@ async function listCandidates(paragraphs: readonly QuotedParagraph[]) {
       if (tokenCount < MIN_SENTENCE_TOKEN_COUNT) continue;
       candidates.push({ sentence, tokenCount: tokenCount + NUMBERING_TOKEN_COUNT });
     }
-    await yieldIfDue();
+    await yieldToEventLoop();
   }
   return candidates;
 }

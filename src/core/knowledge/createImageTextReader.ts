@@ -73,7 +73,7 @@ export function createImageTextReader(
   async function storeText(sourceId: string, title: string, { body, textStatus }: RecognizedText) {
     const content = { body, anchors: [], topics: await extractTopics(title, body) };
     const isStored = await db.transaction().execute(async (transaction) => {
-      // Text that the user typed in the meantime wins.
+      // Text that the user typed during recognition takes precedence.
       const isPending = await selectPendingImages(transaction).where('id', '=', sourceId).executeTakeFirst();
       return isPending && replaceSourceContent(transaction, sourceId, { textStatus }, content);
     });

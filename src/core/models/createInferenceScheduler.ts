@@ -32,7 +32,7 @@ export function createInferenceScheduler(
   let runningJob: RunningJob | null = null;
 
   function createMissingError({ setId }: EngineLoader): Error {
-    return new ModelMissingError(`The model set (${setId}) is not ready`);
+    return new ModelMissingError(`The models of setId (${setId}) are not ready`);
   }
 
   function interruptJob(error: Error): void {
@@ -83,7 +83,7 @@ export function createInferenceScheduler(
 
   function applyLifecycleState(state: LifecycleState): void {
     if (state === 'active') return lock.grantNext();
-    interruptJob(new InferenceInterruptedError(`The app's state became ${state}`));
+    interruptJob(new InferenceInterruptedError(`The lifecycle state (${state}) is not active`));
     // iOS revokes GPU work in the background only, which leaves the context broken.
     if (state === 'background') tasks.run('unload engines', () => unloadAfterJob(() => true));
   }

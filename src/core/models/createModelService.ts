@@ -37,7 +37,7 @@ export function createModelService(context: CoreContext) {
   );
 
   /** Runs commands in call order, so that a download cannot start while its file is being deleted. */
-  function runInOrder<Result>(command: () => Promise<Result>): Promise<Result> {
+  function enqueueCommand<Result>(command: () => Promise<Result>): Promise<Result> {
     const result = lastCommand.then(command, command);
     lastCommand = result;
     return result;
@@ -101,9 +101,9 @@ export function createModelService(context: CoreContext) {
     getStorageInfo: () => adapters.fileStore.getStorageInfo(),
     /** Starts, resumes or retries. Resolves once queued; without `allowsCellular` the download waits for Wi-Fi. */
     downloadSets: (setIds: readonly ModelSetId[], { allowsCellular = false } = {}) =>
-      runInOrder(() => downloadSets(setIds, allowsCellular)),
-    pauseSet: (setId: ModelSetId) => runInOrder(() => pauseSet(setId)),
-    deleteSet: (setId: ModelSetId) => runInOrder(() => deleteSet(setId)),
+      enqueueCommand(() => downloadSets(setIds, allowsCellular)),
+    pauseSet: (setId: ModelSetId) => enqueueCommand(() => pauseSet(setId)),
+    deleteSet: (setId: ModelSetId) => enqueueCommand(() => deleteSet(setId)),
     async start(): Promise<void> {
       await assetStore.restore();
       await queue.start();

@@ -55,7 +55,7 @@ export async function downloadModelFile(
 ): Promise<Outcome<undefined, 'stalled' | 'storageFull'>> {
   const { fileStore } = adapters;
   const path = getModelPath(entry);
-  const yieldIfNeeded = createYielder();
+  const yieldToEventLoop = createYielder();
   let offsetBytes = (await fileStore.getSizeBytes(path)) ?? 0;
   let emptyAttemptCount = 0;
   options.onProgress(offsetBytes);
@@ -66,7 +66,7 @@ export async function downloadModelFile(
     const { bytes, hasTimedOut } = await receiveRange(adapters, entry, offsetBytes, options);
     for (let start = 0; start < bytes.length; start += WRITE_BYTES) {
       await fileStore.writeBytes(path, offsetBytes + start, bytes.slice(start, start + WRITE_BYTES));
-      await yieldIfNeeded();
+      await yieldToEventLoop();
     }
     offsetBytes += bytes.length;
     throwIfAborted(options.signal);

@@ -43,7 +43,7 @@ export function createDownloadQueue({ adapters, store, tasks }: CoreContext, ass
   }
 
   /** Returns the phase that holds the queue, or null if the asset became ready or corrupt. */
-  async function downloadAndVerify(asset: ModelAsset, signal: AbortSignal): Promise<Phase | null> {
+  async function downloadAndVerifyAsset(asset: ModelAsset, signal: AbortSignal): Promise<Phase | null> {
     const onProgress = createTransferRateMeter(clock, ({ receivedBytes, bytesPerSecond }) => {
       assetStore.setStoredBytes(asset.id, receivedBytes);
       setCurrent({ modelId: asset.id, phase: 'transferring', bytesPerSecond });
@@ -64,7 +64,7 @@ export function createDownloadQueue({ adapters, store, tasks }: CoreContext, ass
   async function processAsset(asset: ModelAsset, signal: AbortSignal): Promise<void> {
     let phase: Phase | null = null;
     try {
-      phase = await withKeepAwake(adapters, KEEP_AWAKE_TAG, () => downloadAndVerify(asset, signal));
+      phase = await withKeepAwake(adapters, KEEP_AWAKE_TAG, () => downloadAndVerifyAsset(asset, signal));
     } catch (error) {
       if (isAbortError(error)) return;
       phase = isStorageFullError(error) ? 'storageFull' : 'stalled';

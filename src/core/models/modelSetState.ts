@@ -18,7 +18,7 @@ export function sumRemainingBytes(assets: { sizeBytes: number; storedBytes: numb
   return assets.reduce((sum, asset) => sum + asset.sizeBytes - asset.storedBytes, 0);
 }
 
-export function isMoving({ phase }: ModelSetState): boolean {
+export function isDownloadActive({ phase }: ModelSetState): boolean {
   return phase === 'transferring' || phase === 'verifying';
 }
 

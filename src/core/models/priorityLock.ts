@@ -20,7 +20,7 @@ export function createPriorityLock(canRun: (rank: number) => boolean) {
     waiter.grant();
   }
 
-  function acquire(rank: number, signal?: AbortSignal): Promise<void> {
+  function acquireLock(rank: number, signal?: AbortSignal): Promise<void> {
     return new Promise((resolve, reject) => {
       if (signal?.aborted) return reject(new AbortError());
       const waiter = { rank, grant: resolve };
@@ -38,7 +38,7 @@ export function createPriorityLock(canRun: (rank: number) => boolean) {
       { rank, signal }: { rank: number; signal?: AbortSignal },
       operation: () => Promise<Result>,
     ): Promise<Result> {
-      await acquire(rank, signal);
+      await acquireLock(rank, signal);
       try {
         return await operation();
       } finally {

@@ -114,7 +114,9 @@ export function createPlaybackService(
   function handleStatus(status: PlayerStatus): void {
     if (!track || !isReady()) return;
     if (status.errorMessage)
-      return handleError(new Error(`Playing ${track.filePath}: ${status.errorMessage}`));
+      return handleError(
+        new Error(`Playback of filePath (${track.filePath}) failed: ${status.errorMessage}`),
+      );
     if (status.isPlaying !== isPlaying()) updateState({ isPlaying: status.isPlaying });
     // The lock screen and a headset start the player without a command.
     if (status.isPlaying && store.get(isBlockedAtom)) void pause();

@@ -39,7 +39,7 @@ export function createRecordingService(context: CoreContext, { knowledge }: Depe
 
   async function deleteRecording(id: string, { deleteSource }: { deleteSource: boolean }): Promise<void> {
     const sourceId = (await findRecording(db, id))?.addedSourceId;
-    // The source goes first: after a kill between the two, the recording is still listed and can be deleted again.
+    // The source is deleted first, so that after a kill the recording is still listed and can be deleted again.
     if (deleteSource && sourceId) await knowledge.deleteSources([sourceId]);
     await removeRecording(context, id, () => preparationQueue.abortJob(id));
     if (store.get(recorder.autoStopAtom)?.recordingId === id) recorder.dismissAutoStop();

@@ -29,7 +29,7 @@ type SampledTerm = QueryTerm & { sampleCount: number };
 
 /** Short words are left out. */
 async function listFrequentTerms(texts: readonly string[]): Promise<SampledTerm[]> {
-  const yieldIfNeeded = createYielder();
+  const yieldToEventLoop = createYielder();
   const termsByText = new Map<string, SampledTerm>();
   for (const text of texts) {
     for (const term of listQueryTerms(text)) {
@@ -39,7 +39,7 @@ async function listFrequentTerms(texts: readonly string[]): Promise<SampledTerm[
         sampleCount: 1 + (termsByText.get(term.text)?.sampleCount ?? 0),
       });
     }
-    await yieldIfNeeded();
+    await yieldToEventLoop();
   }
   return [...termsByText.values()]
     .sort((first, second) => second.sampleCount - first.sampleCount)

@@ -20,11 +20,11 @@ export function locateEvidence(passage: Passage, claimText: string): Evidence {
   for (const term of listQueryTerms(claimText)) {
     const matches = lines.map((line) => matchTerm(term, line));
     // A term that many sentences hold says little about which one is meant.
-    const spread = Math.max(
+    const matchSum = Math.max(
       1,
       matches.reduce((sum, match) => sum + match, 0),
     );
-    matches.forEach((match, index) => (scores[index]! += (match * term.lengthFactor) / spread));
+    matches.forEach((match, index) => (scores[index]! += (match * term.lengthFactor) / matchSum));
   }
 
   const { start, end } = sentences[scores.indexOf(Math.max(...scores))] ?? { start: 0, end: 0 };

@@ -62,7 +62,7 @@ export async function searchSources(db: ContentDatabase, request: SourceQuery): 
     sources.flatMap(({ chunkId }) => chunkId ?? []),
   );
 
-  const yieldIfNeeded = createYielder();
+  const yieldToEventLoop = createYielder();
   const matches: SourceMatch[] = [];
   for (const { sourceId } of sources) {
     const passage = passages.find((candidate) => candidate.sourceId === sourceId);
@@ -76,7 +76,7 @@ export async function searchSources(db: ContentDatabase, request: SourceQuery): 
           }
         : { startOffset: 0, endOffset: 0, pageNumber: null };
     matches.push({ sourceId, ...snippet, ...position });
-    await yieldIfNeeded();
+    await yieldToEventLoop();
   }
   return matches;
 }

@@ -1,5 +1,5 @@
 /**
- * The Whisper languages that the base and small models were trained on enough to be worth choosing.
+ * The Whisper languages that the base and small models have enough training data for.
  * `code` is a Whisper language code, with a script subtag for Chinese.
  */
 export const SPEECH_LANGUAGES = (

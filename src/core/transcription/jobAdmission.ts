@@ -27,7 +27,7 @@ export async function admitJob(
     .selectFrom('recordings')
     .select(['durationMs', 'transcriptStatus', 'transcriptRevision'])
     .where('id', '=', recordingId)
-    .executeTakeFirstOrThrow(() => new Error(`No recording has recordingId ${recordingId}`));
+    .executeTakeFirstOrThrow(() => new Error(`recordingId (${recordingId}) does not exist`));
   if (transcriptStatus === 'queued' || transcriptStatus === 'running') return succeed();
 
   const failedJob = await findJob(transaction, recordingId);

@@ -4,7 +4,7 @@ import type { TimedSentence } from './timedSentences';
 
 // Lengths are in Latin characters. A line on a phone holds about 40.
 const MIN_LENGTH = 80;
-const COMFORTABLE_LENGTH = 320;
+const PREFERRED_LENGTH = 320;
 const MAX_LENGTH = 560;
 // Pauses are measured between padded speech ranges, so the speaker's pause is about 400 ms longer.
 const SHORT_PAUSE_MS = 1000;
@@ -29,8 +29,8 @@ function startsNewParagraph(paragraph: ParagraphDraft, sentence: TimedSentence):
   const length = measureLength(paragraph.text);
   if (pauseMs >= LONG_PAUSE_MS || length + measureLength(sentence.text) > MAX_LENGTH) return true;
   // Whisper sometimes writes no punctuation, above all in Chinese. A pause is then the only boundary.
-  if (!ENDS_SENTENCE.test(paragraph.text)) return pauseMs >= SHORT_PAUSE_MS && length >= COMFORTABLE_LENGTH;
-  return length >= (pauseMs >= SHORT_PAUSE_MS ? MIN_LENGTH : COMFORTABLE_LENGTH);
+  if (!ENDS_SENTENCE.test(paragraph.text)) return pauseMs >= SHORT_PAUSE_MS && length >= PREFERRED_LENGTH;
+  return length >= (pauseMs >= SHORT_PAUSE_MS ? MIN_LENGTH : PREFERRED_LENGTH);
 }
 
 function appendSentence(paragraph: ParagraphDraft, { text, startMs, endMs }: TimedSentence): ParagraphDraft {

@@ -2,7 +2,7 @@ import type { TimeRange } from '../../ports/VoiceActivityDetector';
 import { concatenateSamples, getDurationMs, sliceSamples, toSampleCount } from '../speech/pcm';
 
 const BLOCK_MS = 30_000;
-/** The detector also hears this much on both sides of a block, so that a block's edge loses no syllable. */
+/** The detector also receives this duration on both sides of a block, so that a block's edge loses no syllable. */
 const CONTEXT_MS = 1000;
 
 /** Uninterrupted speech. Times are whole milliseconds in the recording. */

@@ -1,4 +1,4 @@
-/** 60 code points take at most 240 bytes, which leaves room for an extension in a 255-byte name. */
+/** 60 code points take at most 240 bytes, so an extension still fits in a 255-byte name. */
 const MAX_BASE_NAME_LENGTH = 60;
 const FALLBACK_BASE_NAME = 'recording';
 

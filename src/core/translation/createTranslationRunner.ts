@@ -40,7 +40,7 @@ export function createTranslationRunner(
     request: IdentifiedRequest,
     options: GenerationOptions,
   ): Promise<TranslationResult> {
-    // The quota comes first, so that nobody downloads a model for a translation that is then refused.
+    // The quota is checked before the model, so that a refused translation never prompts a download.
     const reservation = await billing.reserveQuota('translations');
     if (!reservation) return fail('quota_exceeded');
     try {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isMoving, type ModelSetState } from '../../core/models/modelSetState';
+import { isDownloadActive, type ModelSetState } from '../../core/models/modelSetState';
 import { useFormatters } from '../../state/useFormatters';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
@@ -19,7 +19,7 @@ export function ModelSetProgress({ set }: { set: ModelSetState }) {
       <ProgressBar
         progress={set.storedBytes / set.sizeBytes}
         label={t('models.progressLabel', { name: t(`models.sets.${set.id}.name`) })}
-        color={isMoving(set) ? 'accent' : 'secondaryText'}
+        color={isDownloadActive(set) ? 'accent' : 'secondaryText'}
       />
       <View style={styles.captions}>
         <Text variant="caption" color="secondaryText" tabular>

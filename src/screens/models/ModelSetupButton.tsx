@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import type { ModelSetId } from '../../core/models/modelCatalog';
-import { isMoving, sumRemainingBytes } from '../../core/models/modelSetState';
+import { isDownloadActive, sumRemainingBytes } from '../../core/models/modelSetState';
 import { useServices } from '../../state/services';
 import { useFormatters } from '../../state/useFormatters';
 import { Button } from '../../ui/Button';
@@ -33,6 +33,8 @@ export function ModelSetupButton({ setIds, onDownload, onDone }: ModelSetupButto
   }
   if (neededSets.every(({ status }) => status === 'ready'))
     return <Button label={t('common.done')} onPress={onDone} />;
-  const label = sets.some(isMoving) ? t('models.actions.continueWhileDownloading') : t('common.continue');
+  const label = sets.some(isDownloadActive)
+    ? t('models.actions.continueWhileDownloading')
+    : t('common.continue');
   return <Button label={label} onPress={onDone} />;
 }

@@ -34,7 +34,7 @@ export function monitorCapture(
   let durationMs = 0;
   let zeroInputMs = 0;
   let pollCount = 0;
-  let cancelTimer = adapters.clock.setTimer(poll, POLL_INTERVAL_MS);
+  let cancelTimer = adapters.clock.setTimer(pollStatus, POLL_INTERVAL_MS);
 
   function getPhase({ state }: RecorderStatus): RecorderState['phase'] {
     if (isPausedByUser) return 'paused';
@@ -65,11 +65,11 @@ export function monitorCapture(
     await db.updateTable('recordings').set({ durationMs }).where('id', '=', recordingId).execute();
   }
 
-  function poll(): void {
+  function pollStatus(): void {
     const status = readStatus();
     const stopReason = findAutoStopReason(status);
     if (stopReason) return observer.onAutoStop(stopReason);
-    cancelTimer = adapters.clock.setTimer(poll, POLL_INTERVAL_MS);
+    cancelTimer = adapters.clock.setTimer(pollStatus, POLL_INTERVAL_MS);
 
     // iOS restarts every paused recorder when an interruption ends, also one that the user paused.
     if (isPausedByUser && status.state === 'recording') tasks.run('keep the recorder paused', session.pause);

@@ -15,7 +15,7 @@ export interface Capture {
   remainingStorageMs: number;
 }
 
-const MIN_RECORDING_ROOM_MS = 60_000;
+const MIN_REMAINING_STORAGE_MS = 60_000;
 
 async function startSession(
   context: CoreContext,
@@ -58,7 +58,7 @@ export async function openCapture(
   const { audioRecorder, errorReporter, fileStore } = context.adapters;
   if ((await audioRecorder.requestPermission()) !== 'granted') return fail('microphone_denied');
   const remainingStorageMs = getRemainingStorageMs(await getAvailableBytes(fileStore), 0);
-  if (remainingStorageMs < MIN_RECORDING_ROOM_MS) return fail('insufficient_storage');
+  if (remainingStorageMs < MIN_REMAINING_STORAGE_MS) return fail('insufficient_storage');
   try {
     return succeed(await startSession(context, title, remainingStorageMs));
   } catch (error) {

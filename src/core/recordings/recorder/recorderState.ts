@@ -13,7 +13,7 @@ export interface RecorderState {
   isInputSilent: boolean;
   /** Android without the notification permission: capture pauses while the app is in the background. */
   isBackgroundDenied: boolean;
-  /** The whole minutes that still fit in storage, or null while there is plenty. */
+  /** The whole minutes that still fit in storage, or null from `LOW_STORAGE_MS` upwards. */
   remainingStorageMinutes: number | null;
 }
 
@@ -41,7 +41,7 @@ export function normalizeLevel(levelDb: number): number {
   return Math.min(1, Math.max(0, 1 - levelDb / METER_FLOOR_DB));
 }
 
-/** Returns how much longer a recording of `durationMs` can run. Its m4a copy needs as much room as it does. */
+/** Returns how much longer a recording of `durationMs` can run. Its m4a copy needs the same byte count. */
 export function getRemainingStorageMs(availableBytes: number, durationMs: number): number {
   const availableMs = (availableBytes / CAPTURE_BYTES_PER_SECOND) * 1000;
   return (availableMs - durationMs) / 2 - STORAGE_MARGIN_MS;

@@ -14,7 +14,7 @@ export function toChunkRow(chunk: Chunk) {
 export async function readStoredChunks(
   db: ContentDatabase,
   sourceId: string,
-  yieldIfNeeded: () => Promise<void>,
+  yieldToEventLoop: () => Promise<void>,
 ): Promise<StoredChunk[]> {
   const chunks: StoredChunk[] = [];
   for (;;) {
@@ -29,7 +29,7 @@ export async function readStoredChunks(
       .execute();
     chunks.push(...page);
     if (page.length < READ_PAGE_SIZE) return chunks;
-    await yieldIfNeeded();
+    await yieldToEventLoop();
   }
 }
 

@@ -59,10 +59,10 @@ function mergeIndex(db: ContentDatabase, pageCount: number): Promise<boolean> {
 
 /** Erases the terms of deleted chunks from the keyword index. Queries ignore them meanwhile, by joining `chunks`. */
 export function createIndexPurger({ db, tasks }: CoreContext, onChunksDeleted: () => void): Worker {
-  const yieldIfNeeded = createYielder();
+  const yieldToEventLoop = createYielder();
 
   async function waitBetweenSteps(): Promise<void> {
-    await yieldIfNeeded();
+    await yieldToEventLoop();
     throwIfAborted(tasks.shutdownSignal);
   }
 

@@ -3,13 +3,13 @@ import type { CoreContext } from '../../runtime/CoreContext';
 import { createWorker } from '../../runtime/worker';
 import { runIndexJob } from './runIndexJob';
 
-/** Runs the jobs of one source in sequence and those of different sources side by side, so a note never waits for a book. */
+/** Runs the jobs of one source in sequence and those of different sources concurrently, so no job waits for a long one. */
 export function createIndexer(context: CoreContext, onIndexed: () => void) {
   const { adapters, changes, db, tasks } = context;
   const runsBySourceId = new Map<string, Promise<unknown>>();
   let lastAttemptedJobId = 0;
 
-  async function indexAndNotify(sourceId: string): Promise<void> {
+  async function runJobAndNotify(sourceId: string): Promise<void> {
     await runIndexJob(context, sourceId);
     changes.emit({ topic: 'searchIndex', id: sourceId });
     onIndexed();
@@ -17,7 +17,7 @@ export function createIndexer(context: CoreContext, onIndexed: () => void) {
 
   function indexSource(sourceId: string): Promise<void> {
     const previousRun = runsBySourceId.get(sourceId) ?? Promise.resolve();
-    const run = previousRun.then(() => indexAndNotify(sourceId));
+    const run = previousRun.then(() => runJobAndNotify(sourceId));
     const settledRun = Promise.allSettled([run]).then(() => {
       if (runsBySourceId.get(sourceId) === settledRun) runsBySourceId.delete(sourceId);
     });
@@ -27,7 +27,7 @@ export function createIndexer(context: CoreContext, onIndexed: () => void) {
     return run;
   }
 
-  /** A job that fails stays queued for the next launch and does not hold up the others. */
+  /** A job that fails stays queued for the next launch and does not block the others. */
   async function resumeNextJob(): Promise<boolean> {
     const job = await db
       .selectFrom('indexJobs')

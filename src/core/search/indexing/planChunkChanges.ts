@@ -5,19 +5,19 @@ const POSITION_COLUMNS = ['startOffset', 'pageNumber', 'startMs', 'timeAnchors']
 
 /**
  * Compares the stored chunks with those of the current body. A chunk whose text is unchanged keeps its row and its
- * embedding, which makes a rename free, an edit cheap and an interrupted run resumable.
+ * embedding, so only changed text is indexed again, also after an interrupted run.
  */
 export async function planChunkChanges(
   storedChunks: readonly StoredChunk[],
   chunks: Iterable<Chunk>,
-  yieldIfNeeded: () => Promise<void>,
+  yieldToEventLoop: () => Promise<void>,
 ) {
   const unmatchedByText = new Map<string, StoredChunk[]>();
   for (const storedChunk of storedChunks) {
     const duplicates = unmatchedByText.get(storedChunk.text) ?? [];
     duplicates.push(storedChunk);
     unmatchedByText.set(storedChunk.text, duplicates);
-    await yieldIfNeeded();
+    await yieldToEventLoop();
   }
 
   const addedRows = [];
@@ -29,7 +29,7 @@ export async function planChunkChanges(
     else if (POSITION_COLUMNS.some((column) => storedChunk[column] !== row[column])) {
       movedChunks.push({ ...row, id: storedChunk.id });
     }
-    await yieldIfNeeded();
+    await yieldToEventLoop();
   }
 
   const removedIds = [...unmatchedByText.values()].flat().map(({ id }) => id);

@@ -45,10 +45,10 @@ async function completeJob(transaction: ContentDatabase, { id, sourceId, title }
 
 /** Returns false if an edit or a deletion removed the job before it was complete. */
 async function applyJob({ db, tasks }: CoreContext, job: Job): Promise<boolean> {
-  const yieldIfNeeded = createYielder();
+  const yieldToEventLoop = createYielder();
 
-  async function commitIfCurrent(write: Write): Promise<boolean> {
-    await yieldIfNeeded();
+  async function commitIfJobIsCurrent(write: Write): Promise<boolean> {
+    await yieldToEventLoop();
     throwIfAborted(tasks.shutdownSignal);
     return db.transaction().execute(async (transaction) => {
       const current = await transaction
@@ -62,28 +62,29 @@ async function applyJob({ db, tasks }: CoreContext, job: Job): Promise<boolean> 
   }
 
   const { addedRows, movedChunks, removedIds } = await planChunkChanges(
-    await readStoredChunks(db, job.sourceId, yieldIfNeeded),
+    await readStoredChunks(db, job.sourceId, yieldToEventLoop),
     splitChunks(job.body ?? '', JSON.parse(job.anchors ?? '[]') as BodyAnchor[]),
-    yieldIfNeeded,
+    yieldToEventLoop,
   );
   for (const ids of splitBatches(removedIds)) {
     const deleteChunks: Write = (transaction) =>
       transaction.deleteFrom('chunks').where('id', 'in', ids).execute();
-    if (!(await commitIfCurrent(deleteChunks))) return false;
+    if (!(await commitIfJobIsCurrent(deleteChunks))) return false;
   }
   for (const chunks of splitBatches(movedChunks)) {
-    if (!(await commitIfCurrent((transaction) => updateChunkPositions(transaction, chunks)))) return false;
+    if (!(await commitIfJobIsCurrent((transaction) => updateChunkPositions(transaction, chunks))))
+      return false;
   }
   for (const rows of splitBatches(addedRows)) {
     const chunks: Parameters<typeof insertChunks>[2][number][] = [];
     for (const row of rows) {
       chunks.push({ row, terms: analyzeChunk(row.text) });
-      await yieldIfNeeded();
+      await yieldToEventLoop();
     }
-    if (!(await commitIfCurrent((transaction) => insertChunks(transaction, job.sourceId, chunks))))
+    if (!(await commitIfJobIsCurrent((transaction) => insertChunks(transaction, job.sourceId, chunks))))
       return false;
   }
-  return commitIfCurrent((transaction) => completeJob(transaction, job));
+  return commitIfJobIsCurrent((transaction) => completeJob(transaction, job));
 }
 
 /** Brings a source's chunks and title up to date in short transactions. Starts again if it is edited meanwhile. */

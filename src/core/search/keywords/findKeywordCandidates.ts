@@ -43,7 +43,7 @@ async function listFirstChunks(db: ContentDatabase, sourceIds: readonly string[]
   return rows.flatMap(({ id }) => id ?? []);
 }
 
-/** Returns the chunks in `scope` that are worth reranking: keyword matches, and chunks of sources whose title matches. */
+/** Returns the chunks in `scope` to rerank: keyword matches, and chunks of sources whose title matches. */
 export async function findKeywordCandidates(
   db: ContentDatabase,
   terms: readonly CountedTerm[],

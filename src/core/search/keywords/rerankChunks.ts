@@ -37,7 +37,7 @@ export async function rerankChunks(
   );
   const meanLength =
     candidates.reduce((sum, candidate) => sum + candidate.terms.length, 0) / candidates.length;
-  const yieldIfNeeded = createYielder();
+  const yieldToEventLoop = createYielder();
   const chunks: KeywordChunk[] = [];
 
   for (const [rank, candidate] of candidates.entries()) {
@@ -57,7 +57,7 @@ export async function rerankChunks(
         ...coverageWeightsByQuestion.map((weights) => computeWeightedMean(chunkMatches, weights)),
       ),
     });
-    await yieldIfNeeded();
+    await yieldToEventLoop();
   }
   return chunks.sort((first, second) => second.score - first.score);
 }

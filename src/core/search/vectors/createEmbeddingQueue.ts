@@ -35,8 +35,8 @@ export function createEmbeddingQueue(context: CoreContext, { models, inference }
   const progressAtom = atom<EmbeddingProgress | null>(null);
   /** The queue stopped after repeated crashes, and waits for `retry`. */
   const hasFailedAtom = atom(false);
-  const yieldIfNeeded = createYielder();
-  /** Skipped until the next launch, so that one failing source does not hold up the others. */
+  const yieldToEventLoop = createYielder();
+  /** Skipped until the next launch, so that one failing source does not block the others. */
   const failedSourceIds: string[] = [];
   let embeddedCount = 0;
   /** Null when the queue may have changed since it was counted. */
@@ -72,7 +72,7 @@ export function createEmbeddingQueue(context: CoreContext, { models, inference }
     // One job per chunk lets a question take the engine between any two.
     for (const { chunkId, text } of chunks) {
       vectors.push({ chunkId, vector: await embedChunk(text) });
-      await yieldIfNeeded();
+      await yieldToEventLoop();
     }
     if (vectors.length > 0) await saveEmbeddings(db, embedderId, vectors);
     embeddedCount += vectors.length;
@@ -91,7 +91,7 @@ export function createEmbeddingQueue(context: CoreContext, { models, inference }
   }
 
   async function processNextBatch(): Promise<boolean> {
-    await yieldIfNeeded();
+    await yieldToEventLoop();
     const source = await findNextSource();
     if (!source) {
       clearProgress();

@@ -77,13 +77,13 @@ export function createVectorIndex(db: ContentDatabase, embedderId: string) {
   let loading = Promise.resolve<LoadedBlock[]>([]);
 
   async function appendNewBlocks(loadedBlocks: readonly LoadedBlock[]): Promise<LoadedBlock[]> {
-    const yieldIfNeeded = createYielder();
+    const yieldToEventLoop = createYielder();
     const blocks = [...loadedBlocks];
     for (;;) {
       const block = await readBlock(db, embedderId, blocks[blocks.length - 1]?.lastEmbeddingId ?? 0);
       if (!block) return blocks;
       blocks.push(block);
-      await yieldIfNeeded();
+      await yieldToEventLoop();
     }
   }
 
@@ -107,10 +107,10 @@ export function createVectorIndex(db: ContentDatabase, embedderId: string) {
         count: VECTORS.rescoreCount,
         scopeMask: await readScopeMask(db, scope),
       });
-      const yieldIfNeeded = createYielder();
+      const yieldToEventLoop = createYielder();
       for (const block of blocks) {
         scan.scanBlock(block);
-        await yieldIfNeeded();
+        await yieldToEventLoop();
       }
       const chunks = await rescoreChunks(db, scan.listNearestChunkIds(), query);
       return chunks.slice(0, VECTORS.candidateCount);

@@ -74,7 +74,7 @@ export function createConversation(
     return runTranslation(request, { signal: stopController.signal, onChange: upsertUtterance });
   }
 
-  /** Runs before the microphone opens, so that nobody speaks an utterance that is then refused. */
+  /** Runs before the microphone opens, so that no captured utterance is refused. */
   async function findRefusal({ to }: LanguagePair) {
     if (store.get(recordings.recorder.stateAtom)) return fail('recording_in_progress');
     const reservation = await billing.reserveQuota('translations');

@@ -25,7 +25,7 @@ export const chat: Translation<typeof en.chat, 'es'> = {
     scopedMessage: 'Las respuestas salen solo de «{{scope}}».',
     noSourcesTitle: 'Aún no hay fuentes aquí',
     noSourcesMessage: 'Añade un PDF, una nota o una grabación transcrita y haz tus preguntas.',
-    addSource: 'Ir a Conocimiento',
+    addSource: 'Ir a Fuentes',
     summarizeThis: 'Resume esta fuente',
     summarizeTitle: 'Resume «{{title}}»',
     askTopic: '¿Qué dice esta fuente sobre «{{topic}}»?',

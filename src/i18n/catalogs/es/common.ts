@@ -27,7 +27,7 @@ export const common: Translation<typeof en.common, 'es'> = {
   share: 'Compartir',
   title: 'Título',
   stop: 'Detener',
-  tabs: { knowledge: 'Conocimiento', chat: 'Chat', recordings: 'Grabaciones', translate: 'Traducir' },
+  tabs: { knowledge: 'Fuentes', chat: 'Chat', recordings: 'Grabaciones', translate: 'Traducir' },
   time: {
     today: 'Hoy',
     yesterday: 'Ayer',

@@ -153,7 +153,7 @@ export const knowledge: Translation<typeof en.knowledge, 'es'> = {
     edit: 'Editar temas',
     add: 'Añadir un tema',
     remove: 'Quitar {{label}}',
-    explanation: 'Los temas agrupan fuentes relacionadas en la pestaña Conocimiento.',
+    explanation: 'Los temas agrupan las fuentes relacionadas en la pestaña Fuentes.',
   },
   detail: {
     ask: 'Preguntar',

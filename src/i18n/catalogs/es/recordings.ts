@@ -29,7 +29,7 @@ export const recordings: Translation<typeof en.recordings, 'es'> = {
     noSpeech: 'No se detectó voz',
     failed: 'Error al transcribir',
     tooLong: 'Requiere Pro',
-    added: 'En Conocimiento',
+    added: 'En tus fuentes',
   },
   origin: {
     imported_audio: '{{time}} · Importada',

@@ -128,9 +128,9 @@ export const workspace: Translation<typeof en.workspace, 'es'> = {
     removeTitle: '¿Quitar este destacado?',
   },
   knowledge: {
-    add: 'Añadir a Conocimiento',
-    update: 'Actualizar Conocimiento',
-    added: 'En Conocimiento',
+    add: 'Añadir a tus fuentes',
+    update: 'Actualizar la fuente',
+    added: 'En tus fuentes',
     pickerMessage: 'Así el chat podrá responder con esta transcripción y citar el momento exacto.',
     addedMessage: 'Añadida a la base de conocimiento',
     updatedMessage: 'Base de conocimiento actualizada',

@@ -3,7 +3,7 @@ import type * as en from '../en/models';
 
 export const models: Translation<typeof en.models, 'fr'> = {
   welcome: {
-    title: 'Gardez ce que vous entendez et lisez',
+    title: 'Écoutez, lisez, retenez',
     privacy: 'Tout reste sur ce téléphone. Pas de compte, pas de sauvegarde dans le cloud.',
     record: {
       title: 'Enregistrez et transcrivez',

@@ -5,7 +5,7 @@ export const paywall: Translation<typeof en.paywall, 'fr'> = {
   quotaLeft: 'Reste {{remaining}} sur {{limit}} aujourd’hui',
   restore: 'Restaurer',
   restored: 'Vos achats ont été restaurés.',
-  title: 'Continuez avec Pro',
+  title: 'Passez à Pro',
   reasons: {
     chatQuestions: 'Vous avez utilisé vos {{limit}} questions gratuites du jour. Elles reviennent à minuit.',
     translations: 'Vous avez utilisé vos {{limit}} traductions gratuites du jour. Elles reviennent à minuit.',

@@ -6,8 +6,8 @@ export const recordings: Translation<typeof en.recordings, 'fr'> = {
   record: 'Enregistrer',
   showRecorder: 'En cours',
   returnToRecorder: 'Ouvrir l’enregistreur',
-  importAudio: 'Importer un audio',
-  importVideo: 'Importer une vidéo',
+  importAudio: 'Import audio',
+  importVideo: 'Import vidéo',
   open: 'Ouvrir l’enregistrement',
   freeLimit: 'Transcription gratuite\u00a0: {{minutes}} min maximum',
   empty: {

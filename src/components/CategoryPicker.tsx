@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Folder from 'lucide-react-native/icons/folder';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -9,10 +8,9 @@ import { useCategories } from '../state/queries/knowledge';
 import { useCategoryName } from '../state/useCategoryName';
 import { Button } from '../ui/Button';
 import { renderContentScrollView } from '../ui/ContentScrollView';
-import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
+import { RadioRow } from '../ui/RadioRow';
 import { Sheet } from '../ui/Sheet';
-import { SheetRow } from '../ui/SheetRow';
 import { useSheetAction } from '../ui/useSheetAction';
 import { CategoryNameSheet } from './CategoryNameSheet';
 
@@ -59,13 +57,10 @@ export function CategoryPicker({ onSelect, selectedCategoryId, title, ...sheetPr
           renderItem={({ item: category }) => {
             const isSelected = category.id === selectedCategoryId;
             return (
-              <SheetRow
-                role="radio"
-                aria-checked={isSelected}
+              <RadioRow
+                isSelected={isSelected}
                 label={getCategoryName(category)}
-                color={isSelected ? 'accent' : 'text'}
                 leading={<IconTile icon={Folder} size={36} />}
-                trailing={isSelected && <Icon icon={Check} color="accent" strokeWidth={2.5} />}
                 onPress={() => closeThenRun(() => onSelect(category.id))}
               />
             );

@@ -1,12 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { renderContentScrollView } from './ContentScrollView';
 import { Icon } from './Icon';
+import { RadioRow } from './RadioRow';
 import { SearchField } from './SearchField';
 import { Sheet, type SheetProps } from './Sheet';
-import { SheetRow } from './SheetRow';
 import { Text } from './Text';
 import { spacing } from './tokens';
 import { useSheetAction } from './useSheetAction';
@@ -81,13 +80,10 @@ export function OptionSheet<Value extends string | number>({
         renderItem={({ item: { value, icon, ...rowProps } }) => {
           const isSelected = value === selectedValue;
           return (
-            <SheetRow
+            <RadioRow
               {...rowProps}
-              role="radio"
-              aria-checked={isSelected}
-              color={isSelected ? 'accent' : 'text'}
+              isSelected={isSelected}
               leading={icon && <Icon icon={icon} color={isSelected ? 'accent' : 'secondaryText'} />}
-              trailing={isSelected && <Icon icon={Check} color="accent" strokeWidth={2.5} />}
               onPress={() => closeThenRun(() => onSelect(value))}
             />
           );

@@ -1,11 +1,12 @@
 import Folder from 'lucide-react-native/icons/folder';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { SearchScope } from '../../core/search/SearchScope';
 import { useCategories } from '../../state/queries/knowledge';
 import { useCategoryName } from '../../state/useCategoryName';
 import { Chip } from '../../ui/Chip';
+import { ChipStrip } from '../../ui/ChipStrip';
 import { spacing } from '../../ui/tokens';
 
 /** Offers each category as the scope of a new thread. Renders nothing unless several hold sources. */
@@ -16,13 +17,7 @@ export function CategoryScopeChips({ onSelect }: { onSelect: (scope: SearchScope
   if (categories.length < 2) return null;
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip contentContainerStyle={styles.chips}>
       {categories.map((category) => (
         <Chip
           key={category.id}
@@ -31,11 +26,10 @@ export function CategoryScopeChips({ onSelect }: { onSelect: (scope: SearchScope
           onPress={() => onSelect({ kind: 'category', categoryId: category.id })}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  chips: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });

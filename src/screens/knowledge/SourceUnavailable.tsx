@@ -1,15 +1,13 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { LoadErrorState } from '../../components/LoadErrorState';
 import { useAppNavigation } from '../../state/routes';
 import { Button } from '../../ui/Button';
-import { ContentScrollView } from '../../ui/ContentScrollView';
-import { EmptyState } from '../../ui/EmptyState';
 import { LoadingState } from '../../ui/LoadingState';
 import { NavigationHeader } from '../../ui/NavigationHeader';
 import { Screen } from '../../ui/Screen';
+import { ScrollingEmptyState } from '../../ui/ScrollingEmptyState';
 
 interface SourceUnavailableProps {
   /** A query that succeeded found no source. */
@@ -25,18 +23,14 @@ export function SourceUnavailable({ query: { status, refetch } }: SourceUnavaila
       {status === 'pending' && <LoadingState variant="text" />}
       {status === 'error' && <LoadErrorState onRetry={refetch} />}
       {status === 'success' && (
-        <ContentScrollView contentContainerStyle={styles.content}>
-          <EmptyState
-            icon={FileX}
-            tone="neutral"
-            title={t('knowledge.detail.deletedTitle')}
-            message={t('knowledge.detail.deletedMessage')}
-            actions={<Button variant="soft" label={t('common.back')} onPress={navigation.goBack} />}
-          />
-        </ContentScrollView>
+        <ScrollingEmptyState
+          icon={FileX}
+          tone="neutral"
+          title={t('knowledge.detail.deletedTitle')}
+          message={t('knowledge.detail.deletedMessage')}
+          actions={<Button variant="soft" label={t('common.back')} onPress={navigation.goBack} />}
+        />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -11,11 +11,11 @@ import { useServices } from '../../state/services';
 import { useAction } from '../../state/useAction';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
-import { ContentScrollView, renderContentScrollView } from '../../ui/ContentScrollView';
-import { EmptyState } from '../../ui/EmptyState';
+import { renderContentScrollView } from '../../ui/ContentScrollView';
 import { LoadingState } from '../../ui/LoadingState';
 import { NavigationHeader } from '../../ui/NavigationHeader';
 import { Screen } from '../../ui/Screen';
+import { ScrollingEmptyState } from '../../ui/ScrollingEmptyState';
 import { spacing } from '../../ui/tokens';
 import { HistoryCard } from './HistoryCard';
 
@@ -37,16 +37,12 @@ export function TranslationHistoryScreen() {
     if (!translations) return <LoadingState />;
     if (translations.length === 0) {
       return (
-        <ContentScrollView contentContainerStyle={styles.empty}>
-          <EmptyState
-            icon={History}
-            title={t('translate.history.emptyTitle')}
-            message={t('translate.history.emptyMessage')}
-            actions={
-              <Button label={t('translate.history.emptyAction')} onPress={() => navigation.goBack()} />
-            }
-          />
-        </ContentScrollView>
+        <ScrollingEmptyState
+          icon={History}
+          title={t('translate.history.emptyTitle')}
+          message={t('translate.history.emptyMessage')}
+          actions={<Button label={t('translate.history.emptyAction')} onPress={() => navigation.goBack()} />}
+        />
       );
     }
     return (
@@ -107,6 +103,5 @@ export function TranslationHistoryScreen() {
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
   list: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
 });

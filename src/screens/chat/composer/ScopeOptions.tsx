@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Folder from 'lucide-react-native/icons/folder';
 import Library from 'lucide-react-native/icons/library-big';
 import { useState, type ReactNode } from 'react';
@@ -12,10 +11,9 @@ import type { SearchScope } from '../../../core/search/SearchScope';
 import { useCategories, useSources, useSourceSearch } from '../../../state/queries/knowledge';
 import { useCategoryName } from '../../../state/useCategoryName';
 import { renderContentScrollView } from '../../../ui/ContentScrollView';
-import { Icon } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
+import { RadioRow } from '../../../ui/RadioRow';
 import { SearchField } from '../../../ui/SearchField';
-import { SheetRow } from '../../../ui/SheetRow';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
 
@@ -35,16 +33,7 @@ interface ScopeRowProps extends ScopeOptionsProps {
 
 function ScopeRow({ scope, selectedScope, onSelect, ...rowProps }: ScopeRowProps) {
   const isSelected = isSameScope(scope, selectedScope);
-  return (
-    <SheetRow
-      {...rowProps}
-      role="radio"
-      aria-checked={isSelected}
-      color={isSelected ? 'accent' : 'text'}
-      trailing={isSelected && <Icon icon={Check} color="accent" strokeWidth={2.5} />}
-      onPress={() => onSelect(scope)}
-    />
-  );
+  return <RadioRow {...rowProps} isSelected={isSelected} onPress={() => onSelect(scope)} />;
 }
 
 function GroupTitle({ title }: { title: string }) {

@@ -1,14 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Source } from '../../../core/knowledge/sourceQueries';
 import { useServices } from '../../../state/services';
 import { useAction } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
-import { ContentScrollView } from '../../../ui/ContentScrollView';
-import { EmptyState } from '../../../ui/EmptyState';
+import { ScrollingEmptyState } from '../../../ui/ScrollingEmptyState';
 import { PdfPasswordSheet } from '../PdfPasswordSheet';
 
 export function LockedPdf({ source, onUnlock }: { source: Source; onUnlock: (password: string) => void }) {
@@ -26,17 +24,16 @@ export function LockedPdf({ source, onUnlock }: { source: Source; onUnlock: (pas
 
   return (
     <>
-      <ContentScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          icon={Lock}
-          tone="info"
-          title={t('knowledge.password.lockedTitle')}
-          message={t('knowledge.password.lockedMessage')}
-          actions={
-            <Button variant="soft" label={t('knowledge.password.enter')} onPress={() => setIsAsking(true)} />
-          }
-        />
-      </ContentScrollView>
+      <ScrollingEmptyState
+        icon={Lock}
+        tone="info"
+        title={t('knowledge.password.lockedTitle')}
+        message={t('knowledge.password.lockedMessage')}
+        actions={
+          <Button variant="soft" label={t('knowledge.password.enter')} onPress={() => setIsAsking(true)} />
+        }
+      />
+
       <PdfPasswordSheet
         visible={isAsking}
         documentName={source.title}
@@ -48,5 +45,3 @@ export function LockedPdf({ source, onUnlock }: { source: Source; onUnlock: (pas
     </>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -10,7 +10,7 @@ import { useShowFailure } from '../../../state/useAction';
 import { useOpenUrl } from '../../../state/useOpenUrl';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
+import { ScrollingEmptyState } from '../../../ui/ScrollingEmptyState';
 import { useTheme } from '../../../ui/theme';
 import { spacing } from '../../../ui/tokens';
 import { LockedPdf } from './LockedPdf';
@@ -37,7 +37,7 @@ export function PdfPages({ source, filePath, pageNumber, onPageChange }: PdfPage
     return <LockedPdf source={source} onUnlock={setPassword} />;
   if (hasFailed) {
     return (
-      <EmptyState
+      <ScrollingEmptyState
         icon={FileX}
         tone="danger"
         title={t('knowledge.detail.viewerErrorTitle')}

@@ -3,11 +3,12 @@ import Folder from 'lucide-react-native/icons/folder';
 import Hash from 'lucide-react-native/icons/hash';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Source } from '../../../core/knowledge/sourceQueries';
 import { useAppNavigation } from '../../../state/routes';
 import { Chip } from '../../../ui/Chip';
+import { ChipStrip } from '../../../ui/ChipStrip';
 import { spacing } from '../../../ui/tokens';
 import { useCategoryNameById } from '../useCategoryNameById';
 import type { SourceSheetName } from './SourceSheets';
@@ -24,12 +25,7 @@ export function SourceChips({ source, onOpenSheet }: SourceChipsProps) {
   const categoryName = useCategoryNameById(source.categoryId);
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip style={styles.strip}>
       <Chip
         variant="soft"
         icon={Folder}
@@ -47,11 +43,10 @@ export function SourceChips({ source, onOpenSheet }: SourceChipsProps) {
         />
       ))}
       <Chip icon={Pencil} label={t('knowledge.topics.edit')} onPress={() => onOpenSheet('topics')} />
-    </ScrollView>
+    </ChipStrip>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -spacing.xl },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  strip: { marginHorizontal: -spacing.xl },
 });

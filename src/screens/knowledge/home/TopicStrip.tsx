@@ -1,10 +1,11 @@
 import Hash from 'lucide-react-native/icons/hash';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTopics } from '../../../state/queries/knowledge';
 import { useAppNavigation } from '../../../state/routes';
 import { Chip } from '../../../ui/Chip';
+import { ChipStrip } from '../../../ui/ChipStrip';
 import { spacing } from '../../../ui/tokens';
 
 export function TopicStrip() {
@@ -14,12 +15,7 @@ export function TopicStrip() {
   if (!topics?.length) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip style={styles.strip}>
       {topics.map(({ label, sourceCount: count }) => (
         <Chip
           key={label}
@@ -29,12 +25,11 @@ export function TopicStrip() {
           onPress={() => navigation.navigate('SourceList', { topic: label })}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
 
 const styles = StyleSheet.create({
   // The strip scrolls under the list's side padding.
   strip: { marginHorizontal: -spacing.lg, marginBottom: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.xl },
 });

@@ -7,10 +7,10 @@ import { LoadErrorState } from '../../../components/LoadErrorState';
 import { MAX_SEARCH_RESULT_COUNT } from '../../../core/recordings/search/searchRecordings';
 import { useRecordingSearch } from '../../../state/queries/recordings';
 import { Button } from '../../../ui/Button';
-import { ContentScrollView, renderContentScrollView } from '../../../ui/ContentScrollView';
-import { EmptyState } from '../../../ui/EmptyState';
+import { renderContentScrollView } from '../../../ui/ContentScrollView';
 import { LoadingState } from '../../../ui/LoadingState';
 import { getRowPosition } from '../../../ui/rowPosition';
+import { ScrollingEmptyState } from '../../../ui/ScrollingEmptyState';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { spacing } from '../../../ui/tokens';
 import { SearchResultRow } from './SearchResultRow';
@@ -23,15 +23,13 @@ export function SearchResultList({ query, onClear }: { query: string; onClear: (
   if (!results) return <LoadingState style={styles.loading} />;
   if (results.length === 0) {
     return (
-      <ContentScrollView contentContainerStyle={styles.emptyContent}>
-        <EmptyState
-          icon={SearchX}
-          tone="neutral"
-          title={t('recordings.search.noResultsTitle')}
-          message={t('recordings.search.noResultsMessage')}
-          actions={<Button label={t('common.clearSearch')} variant="soft" onPress={onClear} />}
-        />
-      </ContentScrollView>
+      <ScrollingEmptyState
+        icon={SearchX}
+        tone="neutral"
+        title={t('recordings.search.noResultsTitle')}
+        message={t('recordings.search.noResultsMessage')}
+        actions={<Button label={t('common.clearSearch')} variant="soft" onPress={onClear} />}
+      />
     );
   }
 
@@ -56,6 +54,5 @@ export function SearchResultList({ query, onClear }: { query: string; onClear: (
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  emptyContent: { flexGrow: 1 },
   loading: { marginTop: spacing.sm },
 });

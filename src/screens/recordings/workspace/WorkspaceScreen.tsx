@@ -1,16 +1,14 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { LoadErrorState } from '../../../components/LoadErrorState';
 import { useWorkspaceContent } from '../../../state/queries/workspace';
 import type { ScreenProps } from '../../../state/routes';
 import { Button } from '../../../ui/Button';
-import { ContentScrollView } from '../../../ui/ContentScrollView';
-import { EmptyState } from '../../../ui/EmptyState';
 import { LoadingState } from '../../../ui/LoadingState';
 import { NavigationHeader } from '../../../ui/NavigationHeader';
 import { Screen } from '../../../ui/Screen';
+import { ScrollingEmptyState } from '../../../ui/ScrollingEmptyState';
 import { usePlaybackSession } from './player/usePlaybackSession';
 import { Workspace } from './Workspace';
 
@@ -27,18 +25,14 @@ export function WorkspaceScreen({ route: { params }, navigation }: ScreenProps<'
       {content === undefined &&
         (isError ? <LoadErrorState onRetry={refetch} /> : <LoadingState variant="text" />)}
       {content === null && (
-        <ContentScrollView contentContainerStyle={styles.missing}>
-          <EmptyState
-            icon={FileX}
-            tone="neutral"
-            title={t('workspace.missing.title')}
-            message={t('workspace.missing.message')}
-            actions={<Button variant="soft" label={t('common.back')} onPress={goBack} />}
-          />
-        </ContentScrollView>
+        <ScrollingEmptyState
+          icon={FileX}
+          tone="neutral"
+          title={t('workspace.missing.title')}
+          message={t('workspace.missing.message')}
+          actions={<Button variant="soft" label={t('common.back')} onPress={goBack} />}
+        />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ missing: { flexGrow: 1 } });

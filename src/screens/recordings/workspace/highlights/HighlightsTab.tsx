@@ -1,15 +1,13 @@
 import Quote from 'lucide-react-native/icons/quote';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { LoadErrorState } from '../../../../components/LoadErrorState';
 import { useHighlights } from '../../../../state/queries/workspace';
 import { useFormatters } from '../../../../state/useFormatters';
 import { Button } from '../../../../ui/Button';
-import { ContentScrollView } from '../../../../ui/ContentScrollView';
-import { EmptyState } from '../../../../ui/EmptyState';
 import { LoadingState } from '../../../../ui/LoadingState';
+import { ScrollingEmptyState } from '../../../../ui/ScrollingEmptyState';
 import { ProgressCard } from '../ProgressCard';
 import { HighlightList } from './HighlightList';
 import { useGenerateHighlights } from './useGenerateHighlights';
@@ -26,14 +24,12 @@ export function HighlightsTab({ recordingId }: { recordingId: string }) {
 
   if (highlights.length === 0 && !isGenerating) {
     return (
-      <ContentScrollView contentContainerStyle={styles.emptyContent}>
-        <EmptyState
-          icon={Quote}
-          title={t('workspace.highlights.emptyTitle')}
-          message={t('workspace.highlights.emptyMessage')}
-          actions={<Button icon={Sparkles} label={t('workspace.highlights.generate')} onPress={generate} />}
-        />
-      </ContentScrollView>
+      <ScrollingEmptyState
+        icon={Quote}
+        title={t('workspace.highlights.emptyTitle')}
+        message={t('workspace.highlights.emptyMessage')}
+        actions={<Button icon={Sparkles} label={t('workspace.highlights.generate')} onPress={generate} />}
+      />
     );
   }
 
@@ -55,5 +51,3 @@ export function HighlightsTab({ recordingId }: { recordingId: string }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

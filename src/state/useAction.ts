@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isAbortError } from '../core/runtime/abort';
@@ -11,7 +11,20 @@ import { useAdapters } from './services';
 export function useShowFailure(): (code: FailureCode) => void {
   const { t } = useTranslation();
   const showToast = useToast();
-  return (code) => showToast({ message: t(`failures.${code}`), tone: 'danger' });
+  return useCallback((code) => showToast({ message: t(`failures.${code}`), tone: 'danger' }), [showToast, t]);
+}
+
+/** Returns a stable function that reports a thrown `error` from `operation` and shows it in a toast. */
+export function useShowError(): (error: unknown, operation: string) => void {
+  const { errorReporter } = useAdapters();
+  const showFailure = useShowFailure();
+  return useCallback(
+    (error, operation) => {
+      errorReporter.report(error, operation);
+      showFailure(isStorageFullError(error) ? 'insufficient_storage' : 'unexpected');
+    },
+    [errorReporter, showFailure],
+  );
 }
 
 /**
@@ -19,8 +32,7 @@ export function useShowFailure(): (code: FailureCode) => void {
  * `action` handles its own `Outcome` failures.
  */
 export function useAction<Arguments extends unknown[]>(action: (...values: Arguments) => Promise<unknown>) {
-  const { errorReporter } = useAdapters();
-  const showFailure = useShowFailure();
+  const showError = useShowError();
   const [pendingCount, setPendingCount] = useState(0);
 
   async function runAction(values: Arguments): Promise<void> {
@@ -28,9 +40,7 @@ export function useAction<Arguments extends unknown[]>(action: (...values: Argum
     try {
       await action(...values);
     } catch (error) {
-      if (isAbortError(error)) return;
-      errorReporter.report(error, 'user action');
-      showFailure(isStorageFullError(error) ? 'insufficient_storage' : 'unexpected');
+      if (!isAbortError(error)) showError(error, 'user action');
     } finally {
       setPendingCount((count) => count - 1);
     }

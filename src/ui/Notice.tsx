@@ -4,9 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { announce } from './announce';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -14,6 +12,7 @@ import { useUiLabels } from './labels';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radii, spacing, tones } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 const defaultIcons = {
   neutral: Info,
@@ -41,9 +40,7 @@ export function Notice({ tone = 'info', icon, title, message, action, onDismiss,
   const { foreground, background } = tones[tone];
   const isError = tone === 'danger';
 
-  useEffect(() => {
-    if (isError) announce(message);
-  }, [isError, message]);
+  useAnnouncement(isError ? message : null);
 
   return (
     <View

@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { announce } from './announce';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 import { useTheme } from './theme';
 import { radii, spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 type TextFieldProps = TextInputProps & { error?: string | null; hint?: string };
 
@@ -15,9 +15,7 @@ export function TextField({ error, hint, style, onFocus, onBlur, ...props }: Tex
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const description = error || hint;
 
-  useEffect(() => {
-    if (error) announce(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>

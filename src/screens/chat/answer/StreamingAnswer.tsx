@@ -1,16 +1,16 @@
 import type { TFunction } from 'i18next';
 import { atom, useAtomValue } from 'jotai';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SourceKindTile } from '../../../components/SourceKindTile';
 import type { AnswerProgress } from '../../../core/chat/Turn';
 import { useServices } from '../../../state/services';
-import { announce } from '../../../ui/announce';
 import { Spinner } from '../../../ui/Spinner';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { AnswerText } from './AnswerText';
 import { PassageCard } from './PassageCard';
 
@@ -45,7 +45,7 @@ export function StreamingAnswer({ threadId }: { threadId: string }) {
   const description = describeProgress(t, progress);
   const passages = progress?.text === '' ? progress.passages.slice(0, MAX_CARD_COUNT) : [];
 
-  useEffect(() => announce(description), [description]);
+  useAnnouncement(description);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,10 +6,10 @@ import type { ImportListItem } from '../../../core/knowledge/import/importStore'
 import { useImports } from '../../../state/queries/knowledge';
 import { useServices } from '../../../state/services';
 import { useAction } from '../../../state/useAction';
-import { announce } from '../../../ui/announce';
 import { ListGroup } from '../../../ui/ListGroup';
 import { ListRow } from '../../../ui/ListRow';
 import { SectionHeader } from '../../../ui/SectionHeader';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { MoveSourcesSheet } from '../MoveSourcesSheet';
 import { PdfPasswordSheet } from '../PdfPasswordSheet';
 import { ImportRow } from './ImportRow';
@@ -29,6 +29,13 @@ function belongsToCategory(job: ImportListItem, categoryId: string): boolean {
   return (job.status === 'imported' ? job.sourceCategoryId : job.categoryId) === categoryId;
 }
 
+/** Returns the added sources that are still in the category that received the last file. */
+function listMovableSourceIds(jobs: ImportListItem[]): string[] {
+  return jobs
+    .filter((job) => job.status === 'imported' && job.sourceCategoryId === jobs.at(-1)?.categoryId)
+    .flatMap((job) => job.sourceId ?? []);
+}
+
 /** The progress and the result of each imported file, or of those in `categoryId`. Renders nothing for none. */
 export function ImportResults({ categoryId }: { categoryId?: string }) {
   const { t } = useTranslation();
@@ -40,14 +47,10 @@ export function ImportResults({ categoryId }: { categoryId?: string }) {
   const [lockedJob, setLockedJob] = useState<ImportListItem | null>(null);
 
   const activeIds = jobs.filter((job) => !job.isFinished && job.status !== 'blocked').map(({ id }) => id);
-  const importedIds = jobs.flatMap((job) => (job.status === 'imported' && job.sourceId) || []);
-  const importedCount = importedIds.length;
+  const importedCount = jobs.filter((job) => job.status === 'imported').length;
+  const movableIds = listMovableSourceIds(jobs);
   const summary = t('knowledge.imports.finished', { importedCount, totalCount: jobs.length });
-  const announcement = jobs.length > 0 && activeIds.length === 0 ? summary : null;
-
-  useEffect(() => {
-    if (announcement) announce(announcement);
-  }, [announcement]);
+  useAnnouncement(jobs.length > 0 && activeIds.length === 0 ? summary : null);
 
   const cancelAll = useAction(() => knowledge.cancelImports(activeIds));
   const clear = useAction(() => knowledge.clearFinishedImports(jobs.map(({ id }) => id)));
@@ -83,15 +86,15 @@ export function ImportResults({ categoryId }: { categoryId?: string }) {
             onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
           />
         )}
-        {importedCount > 0 && activeIds.length === 0 && (
+        {movableIds.length > 0 && activeIds.length === 0 && (
           <ListRow
-            title={t('knowledge.imports.moveImported', { count: importedCount })}
+            title={t('knowledge.imports.moveImported', { count: movableIds.length })}
             titleColor="accent"
             onPress={() => setIsMoving(true)}
           />
         )}
       </ListGroup>
-      <MoveSourcesSheet visible={isMoving} sourceIds={importedIds} onClose={() => setIsMoving(false)} />
+      <MoveSourcesSheet visible={isMoving} sourceIds={movableIds} onClose={() => setIsMoving(false)} />
       <PdfPasswordSheet
         visible={lockedJob !== null}
         documentName={lockedJob?.fileName ?? ''}

@@ -2,14 +2,12 @@ import { useAtomValue } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportEntry } from '../../../core/recordings/import/createImportQueue';
 import { useServices } from '../../../state/services';
 import { useFormatters } from '../../../state/useFormatters';
-import { announce } from '../../../ui/announce';
 import { GroupedRow } from '../../../ui/GroupedRow';
 import { IconButton } from '../../../ui/IconButton';
 import { IconTile } from '../../../ui/IconTile';
@@ -18,6 +16,7 @@ import { getRowPosition, type RowPosition } from '../../../ui/rowPosition';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 
 function useImportStatusText({ copiedFraction, failureCode }: ImportEntry): string {
   const { t } = useTranslation();
@@ -35,9 +34,7 @@ function ImportRow({ entry, ...position }: { entry: ImportEntry } & RowPosition)
   const statusText = useImportStatusText(entry);
   const isCopying = !failureCode && copiedFraction !== null;
 
-  useEffect(() => {
-    if (failureCode) announce(statusText);
-  }, [failureCode, statusText]);
+  useAnnouncement(failureCode ? statusText : null);
 
   return (
     <GroupedRow

@@ -2,18 +2,18 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Circle from 'lucide-react-native/icons/circle';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecorderState } from '../../../core/recordings/recorder/recorderState';
 import { formatTimestamp } from '../../../i18n/formatters';
-import { announce } from '../../../ui/announce';
 import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../../ui/tokens';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { RenameRecordingSheet } from '../RenameRecordingSheet';
 import { LevelMeter } from './LevelMeter';
 import { RecorderNotices } from './RecorderNotices';
@@ -30,7 +30,7 @@ export function RecorderDisplay({ state }: { state: RecorderState }) {
   const [isRenaming, setIsRenaming] = useState(false);
   const { recordingId, title, phase, bookmarkCount } = state;
   const phaseLabel = t(`recordings.recorder.phase.${phase}`);
-  useEffect(() => announce(phaseLabel), [phaseLabel]);
+  useAnnouncement(phaseLabel);
 
   return (
     <View style={styles.display}>

@@ -2,11 +2,10 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react
 import { useTranslation } from 'react-i18next';
 
 import { useUnsavedChangesGuard } from '../../../../components/useUnsavedChangesGuard';
-import { isStorageFullError } from '../../../../core/runtime/storageReserve';
 import type { Paragraph } from '../../../../core/recordings/paragraphStore';
 import type { ParagraphEdits } from '../../../../core/transcripts/draftStore';
 import { useAdapters, useServices } from '../../../../state/services';
-import { useAction, useShowFailure } from '../../../../state/useAction';
+import { useAction, useShowError, useShowFailure } from '../../../../state/useAction';
 import { useToast } from '../../../../ui/useToast';
 
 export type TranscriptEditor = ReturnType<typeof useTranscriptEditor>;
@@ -19,9 +18,10 @@ export function useTranscriptEditor(
 ) {
   const { t } = useTranslation();
   const { transcripts } = useServices();
-  const { errorReporter, haptics } = useAdapters();
+  const { haptics } = useAdapters();
   const showToast = useToast();
   const showFailure = useShowFailure();
+  const showError = useShowError();
   const [edits, setEdits] = useState(storedDraft);
   const isTextDifferent = useMemo(
     () => paragraphs.some(({ id, text }) => (edits[id] ?? text) !== text),
@@ -47,13 +47,11 @@ export function useTranscriptEditor(
     (newEdits: ParagraphEdits) => {
       setIsEditing(true);
       setEdits((earlierEdits) => ({ ...earlierEdits, ...newEdits }));
-      transcripts.saveDraft(recordingId, newEdits).catch((error: unknown) => {
-        errorReporter.report(error, 'save transcript draft');
-        const code = isStorageFullError(error) ? 'insufficient_storage' : 'unexpected';
-        showToast({ message: t(`failures.${code}`), tone: 'danger' });
-      });
+      transcripts
+        .saveDraft(recordingId, newEdits)
+        .catch((error: unknown) => showError(error, 'save transcript draft'));
     },
-    [transcripts, recordingId, errorReporter, showToast, t],
+    [transcripts, recordingId, showError],
   );
   const changeText = useCallback(
     (paragraphId: string, text: string) => applyEdits({ [paragraphId]: text }),

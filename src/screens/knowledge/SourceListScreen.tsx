@@ -37,6 +37,7 @@ export function SourceListScreen({ navigation, route: { params } }: ScreenProps<
   const categoryId = filter.kind === 'category' ? filter.categoryId : undefined;
   const categoryName = useCategoryNameById(categoryId);
   const sourceCount = useSourceCount(filter).data ?? 0;
+  const title = filter.kind === 'topic' ? filter.topic : categoryName;
   const icon = categoryId ? Folder : Hash;
 
   const heading = (
@@ -44,7 +45,7 @@ export function SourceListScreen({ navigation, route: { params } }: ScreenProps<
       <View style={styles.heading}>
         <IconTile icon={icon} />
         <Text heading variant="title" style={styles.title}>
-          {filter.kind === 'topic' ? filter.topic : categoryName}
+          {title}
         </Text>
       </View>
       {categoryId && <ImportResults categoryId={categoryId} />}
@@ -69,11 +70,12 @@ export function SourceListScreen({ navigation, route: { params } }: ScreenProps<
 
   return (
     <Screen
+      list
       header={
         selection.isSelecting ? (
           <SelectionHeader selection={selection} listSourceIds={() => knowledge.listSourceIds(filter)} />
         ) : (
-          <NavigationHeader onBack={navigation.goBack} actions={addButton} />
+          <NavigationHeader scrolledTitle={title} onBack={navigation.goBack} actions={addButton} />
         )
       }
       footer={selection.isSelecting ? <SelectionActions selection={selection} /> : askButton}

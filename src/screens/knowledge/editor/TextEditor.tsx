@@ -101,7 +101,6 @@ export function TextEditor({ heading, ...options }: TextEditorOptions & { headin
         placeholder={t(isPasting ? 'knowledge.editor.textPlaceholder' : 'knowledge.editor.notePlaceholder')}
         value={draft.body}
         readOnly={save.isPending}
-        textAlignVertical="top"
         onChangeText={(body) => updateDraft({ body })}
         style={styles.body}
       />

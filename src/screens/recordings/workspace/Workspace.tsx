@@ -9,6 +9,7 @@ import { useBackButton } from '../../../state/useBackButton';
 import { Screen } from '../../../ui/Screen';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/tokens';
+import { useIsLandscapePhone } from '../../../ui/useIsLandscapePhone';
 import { EditorHeader } from './editor/EditorHeader';
 import { FindBar } from './editor/FindBar';
 import { useTranscriptEditor } from './editor/useTranscriptEditor';
@@ -38,6 +39,7 @@ export function Workspace({
   const { id: recordingId, durationMs, transcriptStatus } = recording;
   const { t } = useTranslation();
   const store = useStore();
+  const isLandscapePhone = useIsLandscapePhone();
   const editor = useTranscriptEditor(recordingId, paragraphs, draft);
   const find = useTranscriptFind({ paragraphs, edits: editor.edits, params, onEdit: editor.applyEdits });
   const [selectedView, setSelectedView] = useState<WorkspaceView>('transcript');
@@ -74,8 +76,19 @@ export function Workspace({
     return <EmptyJobTranscript hasFailed={job.failureCode !== null} />;
   }
 
+  const player = (
+    <PlayerBar
+      recordingId={recordingId}
+      durationMs={durationMs}
+      positionMsAtom={positionMsAtom}
+      isCompact={isFullHeight}
+      isInFooter={isLandscapePhone}
+      onEdit={isFinished ? editor.open : undefined}
+    />
+  );
+
   return (
-    <Screen background="surface" bottomInset={false}>
+    <Screen background="surface" bottomInset={isLandscapePhone} footer={isLandscapePhone && player}>
       {editor.isEditing && <EditorHeader editor={editor} onFind={find.isOpen ? undefined : openFind} />}
       {find.isOpen && <FindBar find={find} canReplace={isFinished} />}
       {!isFullHeight && (
@@ -103,13 +116,7 @@ export function Workspace({
       )}
       {job && <JobStatus recordingId={recordingId} durationMs={durationMs} job={job} />}
       <View style={styles.content}>{renderContent()}</View>
-      <PlayerBar
-        recordingId={recordingId}
-        durationMs={durationMs}
-        positionMsAtom={positionMsAtom}
-        isCompact={isFullHeight}
-        onEdit={isFinished ? editor.open : undefined}
-      />
+      {!isLandscapePhone && player}
       {editor.guardSheet}
     </Screen>
   );

@@ -19,21 +19,22 @@ interface PlayerBarProps {
   positionMsAtom: Atom<number>;
   /** One row, which leaves room for the text above the keyboard. */
   isCompact: boolean;
+  /** In the Screen's footer, which supplies the padding and the safe area. */
+  isInFooter: boolean;
   /** Omitted while the transcript cannot be edited. */
   onEdit?: () => void;
 }
 
-export function PlayerBar({ onEdit, ...timelineProps }: PlayerBarProps) {
+export function PlayerBar({ isInFooter, onEdit, ...timelineProps }: PlayerBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const paddingBottom = isKeyboardVisible ? spacing.xs : Math.max(insets.bottom, spacing.sm);
+  const barStyle = { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom };
 
   return (
-    <View
-      style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom }]}
-    >
+    <View style={[styles.player, !isInFooter && [styles.bar, barStyle]]}>
       <PlayerNotices recordingId={timelineProps.recordingId} />
       {timelineProps.isCompact ? (
         <View style={styles.row}>
@@ -63,7 +64,8 @@ export function PlayerBar({ onEdit, ...timelineProps }: PlayerBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.md, borderTopWidth: 1 },
+  player: { gap: spacing.xs },
+  bar: { paddingHorizontal: spacing.xl, paddingTop: spacing.md, borderTopWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginHorizontal: -spacing.sm },
   transport: { justifyContent: 'space-between', gap: 0 },
   leading: { width: 64, alignItems: 'flex-start' },

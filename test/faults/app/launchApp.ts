@@ -15,8 +15,12 @@ export interface App extends Session {
   externalDirectory: string;
 }
 
+export function getStorageDirectory(directory: string): string {
+  return path.join(directory, 'storage');
+}
+
 function createAdapters(directory: string, injector: FaultInjector): NodeAdapters {
-  const adapters = createNodeAdapters(path.join(directory, 'app'));
+  const adapters = createNodeAdapters(getStorageDirectory(directory));
   // The fakes hold these two objects, so they change in place. The store account is in the key-value store.
   Object.assign(adapters.keyValueStore, createFileKeyValueStore(path.join(directory, 'keyValueStore')));
   Object.assign(adapters.fileStore, interceptFileStore({ ...adapters.fileStore }, injector));

@@ -1,6 +1,5 @@
 import { sql, type Kysely } from 'kysely';
 
-import { listReferencedPaths } from '../../../src/core/backup/backupFormat';
 import { MODEL_IDS } from '../../../src/core/models/modelCatalog';
 import type { Session } from '../../../src/core/openSession';
 import { CONTENT_DATABASE_PATH, DEVICE_DATABASE_PATH } from '../../../src/core/runtime/storagePaths';
@@ -41,11 +40,17 @@ async function findDatabaseViolations<Tables>(db: Kysely<Tables>): Promise<strin
   ];
 }
 
+async function listReferencedPaths({ db }: Session['context']): Promise<string[]> {
+  const sources = await db.selectFrom('sources').select('filePath').execute();
+  const recordings = await db.selectFrom('recordings').select('filePath').execute();
+  return [...sources, ...recordings].flatMap(({ filePath }) => filePath ?? []);
+}
+
 async function findFileViolations({ context, services }: Session): Promise<string[]> {
   const assets = await context.deviceDb.selectFrom('modelAssets').select('id').execute();
   const modelIds = MODEL_IDS.filter((modelId) => assets.some(({ id }) => id === modelId));
   const expectedPaths = [
-    ...(await listReferencedPaths(context.db)),
+    ...(await listReferencedPaths(context)),
     ...modelIds.map(services.models.getModelPath),
   ];
   const paths = await listDataFiles(context.adapters.fileStore);

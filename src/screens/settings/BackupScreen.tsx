@@ -18,7 +18,7 @@ import { RestoreSheet } from './RestoreSheet';
 import { SettingsPage } from './SettingsPage';
 import { useBackupActions, useLastBackupText } from './useBackup';
 
-function ProgressCard({ label, fraction }: { label: string; fraction: number }) {
+function BackupProgressCard({ label, fraction }: { label: string; fraction: number }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   return (
@@ -46,12 +46,19 @@ export function BackupScreen() {
   const lastBackupText = useLastBackupText();
   const { notice, create, check, checkedBackup, closeConfirmation } = useBackupActions();
 
+  const isBusy = create.isPending || check.isPending;
+
   const footer = progress ? (
     <Button variant="neutral" label={t('common.cancel')} onPress={backup.cancel} />
   ) : (
     <>
-      <Button label={t('settings.backup.create')} onPress={() => create.run()} />
-      <Button variant="soft" label={t('settings.backup.restore')} onPress={() => check.run()} />
+      <Button label={t('settings.backup.create')} disabled={isBusy} onPress={() => create.run()} />
+      <Button
+        variant="soft"
+        label={t('settings.backup.restore')}
+        disabled={isBusy}
+        onPress={() => check.run()}
+      />
     </>
   );
 
@@ -60,7 +67,7 @@ export function BackupScreen() {
       <View style={styles.cards}>
         {notice && <Notice {...notice} />}
         {progress ? (
-          <ProgressCard
+          <BackupProgressCard
             label={t(`settings.backup.progress.${progress.operation}`)}
             fraction={progress.fraction}
           />

@@ -12,16 +12,25 @@ export function useImportRecordings() {
   const { filePicker } = useAdapters();
   const { recordings } = useServices();
 
-  const { run } = useAction(async (pickFiles: () => Promise<ExternalFile[]>, origin: ImportOrigin) => {
-    const results = await recordings.importFiles(await pickFiles(), origin);
+  const importFiles = useAction(async (files: ExternalFile[], origin: ImportOrigin) => {
+    const results = await recordings.importFiles(files, origin);
     const count = results.filter((result) => result.ok).length;
     if (count > 0) announce(t('recordings.imports.imported', { count }));
   });
+  const pickAndImport = useAction(async (pickFiles: () => Promise<ExternalFile[]>, origin: ImportOrigin) =>
+    importFiles.run(await pickFiles(), origin),
+  );
+
+  /** The system rejects a second picker, which a double tap would request. */
+  function openPicker(pickFiles: () => Promise<ExternalFile[]>, origin: ImportOrigin): void {
+    if (!pickAndImport.isPending) pickAndImport.run(pickFiles, origin);
+  }
 
   return {
-    importAudio: () => run(() => filePicker.pickFiles(['audio'], { allowsMultiple: true }), 'imported_audio'),
+    importAudio: () =>
+      openPicker(() => filePicker.pickFiles(['audio'], { allowsMultiple: true }), 'imported_audio'),
     importVideoFiles: () =>
-      run(() => filePicker.pickFiles(['video'], { allowsMultiple: true }), 'imported_video'),
-    importLibraryVideos: () => run(() => filePicker.pickFromPhotoLibrary('video'), 'imported_video'),
+      openPicker(() => filePicker.pickFiles(['video'], { allowsMultiple: true }), 'imported_video'),
+    importLibraryVideos: () => openPicker(() => filePicker.pickFromPhotoLibrary('video'), 'imported_video'),
   };
 }

@@ -8,13 +8,13 @@ import { MANIFEST_FILE_NAME, parseManifest, type ModelManifest } from '../src/co
 
 function readManifest(directory: string): ModelManifest {
   const manifestPath = path.join(directory, MANIFEST_FILE_NAME);
-  const remedy = `Run: npm run write:manifest -- ${directory}`;
-  if (!existsSync(manifestPath)) throw new Error(`${manifestPath} does not exist. ${remedy}`);
+  const instruction = `Run: npm run write:manifest -- ${directory}`;
+  if (!existsSync(manifestPath)) throw new Error(`${manifestPath} does not exist. ${instruction}`);
   const manifest = parseManifest(JSON.parse(readFileSync(manifestPath, 'utf8')));
   for (const { url, sizeBytes } of manifest.models) {
     if (statSync(path.join(directory, url), { throwIfNoEntry: false })?.size !== sizeBytes) {
       throw new Error(
-        `${url} is missing or does not have the manifest's sizeBytes (${sizeBytes}). ${remedy}`,
+        `${url} is missing or does not have the manifest's sizeBytes (${sizeBytes}). ${instruction}`,
       );
     }
   }

@@ -20,7 +20,7 @@ interface Question {
   onStored?(): void;
 }
 
-/** Asks and retries. A refused question opens the screen that removes the obstacle, above the conversation. */
+/** Asks and retries. A refused question opens the Paywall or Model setup above the conversation. */
 export function useQuestionActions({ navigation, route }: ScreenProps<'Conversation'>) {
   const { t } = useTranslation();
   const { chat } = useServices();

@@ -16,7 +16,8 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { RestoreSheet } from './RestoreSheet';
 import { SettingsPage } from './SettingsPage';
-import { useBackupActions, useLastBackupText } from './useBackup';
+import { useBackupActions } from './useBackupActions';
+import { useLastBackupText } from './useLastBackupText';
 
 function BackupProgressCard({ label, fraction }: { label: string; fraction: number }) {
   const { t } = useTranslation();

@@ -16,7 +16,8 @@ import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useAuthenticate } from './useAuthenticate';
-import { useLastBackupText, useReplaceLibrary } from './useBackup';
+import { useLastBackupText } from './useLastBackupText';
+import { useReplaceLibrary } from './useReplaceLibrary';
 
 function LockRow() {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { useSheetAction } from '../../ui/useSheetAction';
-import { useReplaceLibrary } from './useBackup';
+import { useReplaceLibrary } from './useReplaceLibrary';
 
 function CountTile({ label, count }: { label: string; count: number }) {
   const { colors } = useTheme();

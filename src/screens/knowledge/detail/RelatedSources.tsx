@@ -8,12 +8,12 @@ import { useAppNavigation } from '../../../state/routes';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
 import { radii, spacing } from '../../../ui/tokens';
-import { useSourceFacts } from '../list/useSourceFacts';
+import { useSourceSubtitle } from '../list/useSourceSubtitle';
 import { useCategoryNameById } from '../useCategoryNameById';
 
 function RelatedSourceCard({ source }: { source: SourceSummary }) {
   const navigation = useAppNavigation();
-  const getSourceFacts = useSourceFacts();
+  const formatSubtitle = useSourceSubtitle();
   const categoryName = useCategoryNameById(source.categoryId);
   return (
     <Card
@@ -28,7 +28,7 @@ function RelatedSourceCard({ source }: { source: SourceSummary }) {
           {source.title}
         </Text>
         <Text variant="secondary" color="secondaryText">
-          {getSourceFacts(source, categoryName)}
+          {formatSubtitle(source, categoryName)}
         </Text>
       </View>
     </Card>

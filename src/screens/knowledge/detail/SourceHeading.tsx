@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import type { Source } from '../../../core/knowledge/sourceQueries';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
-import { useSourceFacts } from '../list/useSourceFacts';
+import { useSourceSubtitle } from '../list/useSourceSubtitle';
 
 export function SourceHeading({ source }: { source: Source }) {
   const { t } = useTranslation();
-  const getSourceFacts = useSourceFacts();
+  const formatSubtitle = useSourceSubtitle();
   return (
     <View style={styles.heading}>
       <Text heading variant="title">
         {source.title}
       </Text>
       <Text variant="secondary" color="secondaryText">
-        {getSourceFacts(source, t(`knowledge.kinds.${source.kind}`))}
+        {formatSubtitle(source, t(`knowledge.kinds.${source.kind}`))}
       </Text>
     </View>
   );

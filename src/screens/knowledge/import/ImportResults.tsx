@@ -19,7 +19,7 @@ const ADDED_ROW_COUNT = 25;
 /** In a list that is cut short, the files that need attention come first. */
 const STATUS_ORDER = ['blocked', 'failed', 'queued', 'copying', 'duplicate', 'imported'];
 
-function sortByAttention(jobs: ImportListItem[]): ImportListItem[] {
+function sortByStatus(jobs: ImportListItem[]): ImportListItem[] {
   return [...jobs].sort(
     (first, second) => STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status),
   );
@@ -60,7 +60,7 @@ export function ImportResults({ categoryId }: { categoryId?: string }) {
   });
 
   if (jobs.length === 0) return null;
-  const visibleJobs = (jobs.length > INITIAL_ROW_COUNT ? sortByAttention(jobs) : jobs).slice(0, rowCount);
+  const visibleJobs = (jobs.length > INITIAL_ROW_COUNT ? sortByStatus(jobs) : jobs).slice(0, rowCount);
   const clearAction = jobs.some((job) => job.isFinished)
     ? { label: t('common.clear'), onPress: clear.run }
     : undefined;

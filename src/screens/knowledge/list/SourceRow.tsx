@@ -7,7 +7,7 @@ import type { GroupedRowProps } from '../../../ui/GroupedRow';
 import { ListRow } from '../../../ui/ListRow';
 import { useCategoryNameById } from '../useCategoryNameById';
 import { SelectionMark } from './SelectionMark';
-import { useSourceFacts } from './useSourceFacts';
+import { useSourceSubtitle } from './useSourceSubtitle';
 
 type SourceRowProps = Pick<GroupedRowProps, 'isFirst' | 'isLast' | 'onPress' | 'onLongPress'> & {
   source: SourceSummary;
@@ -28,7 +28,7 @@ function StatusBadge({ source }: { source: SourceSummary }) {
 export function SourceRow({ source, isSelected, isInCategoryList, ...rowProps }: SourceRowProps) {
   const { t } = useTranslation();
   const categoryName = useCategoryNameById(source.categoryId);
-  const getSourceFacts = useSourceFacts();
+  const formatSubtitle = useSourceSubtitle();
   const isSelectable = isSelected !== undefined;
 
   return (
@@ -38,7 +38,7 @@ export function SourceRow({ source, isSelected, isInCategoryList, ...rowProps }:
       aria-checked={isSelected}
       leading={<SourceKindTile kind={source.kind} />}
       title={source.title}
-      subtitle={getSourceFacts(source, isInCategoryList ? t(`knowledge.kinds.${source.kind}`) : categoryName)}
+      subtitle={formatSubtitle(source, isInCategoryList ? t(`knowledge.kinds.${source.kind}`) : categoryName)}
       trailing={isSelectable ? <SelectionMark isSelected={isSelected} /> : <StatusBadge source={source} />}
     />
   );

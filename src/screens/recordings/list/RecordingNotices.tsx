@@ -10,7 +10,7 @@ import { useAction } from '../../../state/useAction';
 import { Notice } from '../../../ui/Notice';
 import { spacing } from '../../../ui/tokens';
 
-/** Says what happened to recordings while the user was not looking. */
+/** Reports recovered recordings, an automatic stop and a failed audio preparation. */
 export function RecordingNotices() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -20,7 +20,7 @@ export function RecordingNotices() {
   const [preparationFailure] = Object.values(useAtomValue(recordings.preparationFailuresAtom));
   const dismissRecovery = useAction(recordings.dismissRecovery).run;
 
-  function openRecovered(recordingId: string): void {
+  function openRecoveredRecording(recordingId: string): void {
     dismissRecovery(recordingId);
     navigation.navigate('Workspace', { recordingId });
   }
@@ -33,7 +33,7 @@ export function RecordingNotices() {
           tone="accent"
           title={t('recordings.recovered.title')}
           message={t('recordings.recovered.message', { title })}
-          action={{ label: t('recordings.open'), onPress: () => openRecovered(id) }}
+          action={{ label: t('recordings.open'), onPress: () => openRecoveredRecording(id) }}
           onDismiss={() => dismissRecovery(id)}
           style={styles.notice}
         />

@@ -7,7 +7,7 @@ import { MAX_INPUT_LENGTH } from '../../../core/translation/limits';
 import { useServices } from '../../../state/services';
 import { useAction } from '../../../state/useAction';
 import { announce } from '../../../ui/announce';
-import { useOpenRemedy } from '../useOpenRemedy';
+import { useOpenPrerequisite } from '../useOpenPrerequisite';
 
 export type TextMode = ReturnType<typeof useTextMode>;
 
@@ -15,7 +15,7 @@ export type TextMode = ReturnType<typeof useTextMode>;
 export function useTextMode() {
   const { t } = useTranslation();
   const { translation } = useServices();
-  const openRemedy = useOpenRemedy();
+  const openPrerequisite = useOpenPrerequisite();
   const pair = useAtomValue(translation.pairAtom);
   const latestAttempt = useAtomValue(translation.text.attemptAtom);
   const [text, setText] = useState('');
@@ -29,7 +29,7 @@ export function useTextMode() {
     Keyboard.dismiss();
     const result = await translation.text.translate(text, pair);
     if (result.ok) announce(result.value.output);
-    else if (openRemedy(result.code)) translation.text.clear();
+    else if (openPrerequisite(result.code)) translation.text.clear();
     else announce(t(`failures.${result.code}`));
   });
 

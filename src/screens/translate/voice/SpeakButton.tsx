@@ -38,7 +38,7 @@ export function SpeakButton({ direction, tone, voiceMode }: SpeakButtonProps) {
   const idleTone = isEnabled ? tone : 'neutral';
   const { foreground, background } = tones[isHeld ? 'solid' : idleTone];
 
-  // The first effect says that the microphone is open, and the second that it has closed.
+  // One haptic effect signals that the microphone is open, and another that it has closed.
   useEffect(() => {
     if (!isListening) return;
     haptics.play('impact');

@@ -10,7 +10,7 @@ import { useServices } from '../../../state/services';
 import { useAction } from '../../../state/useAction';
 import { useIsRecording } from '../../../state/useIsRecording';
 import { announce } from '../../../ui/announce';
-import { useOpenRemedy } from '../useOpenRemedy';
+import { useOpenPrerequisite } from '../useOpenPrerequisite';
 
 export type VoiceMode = ReturnType<typeof useVoiceMode>;
 
@@ -19,7 +19,7 @@ export function useVoiceMode({ isVisible }: { isVisible: boolean }) {
   const { t } = useTranslation();
   const { models, translation } = useServices();
   const { conversation } = translation;
-  const openRemedy = useOpenRemedy();
+  const openPrerequisite = useOpenPrerequisite();
   const pair = useAtomValue(translation.pairAtom);
   const turn = useAtomValue(conversation.turnAtom);
   const readySets = useAtomValue(models.readySetsAtom);
@@ -33,7 +33,7 @@ export function useVoiceMode({ isVisible }: { isVisible: boolean }) {
   const runTurn = useAction(async (startTurn: () => Promise<TurnResult>) => {
     setFailureCode(null);
     const result = await startTurn();
-    if (result.ok || openRemedy(result.code)) return;
+    if (result.ok || openPrerequisite(result.code)) return;
     announce(t(`failures.${result.code}`));
     setFailureCode(result.code);
   });

@@ -3,7 +3,7 @@ import { useAppNavigation } from '../../state/routes';
 import { useServices } from '../../state/services';
 
 /** Returns a function that opens the screen that removes the cause of `code`. It returns false if there is none. */
-export function useOpenRemedy(): (code: FailureCode) => boolean {
+export function useOpenPrerequisite(): (code: FailureCode) => boolean {
   const navigation = useAppNavigation();
   const { models } = useServices();
 

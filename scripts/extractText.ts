@@ -1,11 +1,9 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { createNodeAdapters } from '../dev/node/createNodeAdapters';
 import { describeExternalFile } from '../dev/node/nodeFileStore';
-import { openSession, type Session } from '../src/core/openSession';
+import { withTemporarySession } from '../dev/node/withTemporarySession';
+import { type Session } from '../src/core/openSession';
 import { en } from '../src/i18n/catalogs/en';
 
 async function extractText(
@@ -26,7 +24,7 @@ async function extractText(
   return (await knowledge.getSourceText(importId))?.body ?? '';
 }
 
-async function main(): Promise<void> {
+async function runCommand(): Promise<void> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
     options: { password: { type: 'string' } },
@@ -35,20 +33,12 @@ async function main(): Promise<void> {
   if (!filePath || positionals.length > 1)
     throw new Error('Usage: npm run extract:text -- FILE [--password PASSWORD]');
 
-  const rootDirectory = await mkdtemp(path.join(tmpdir(), 'extract-text-'));
-  const session = await openSession(createNodeAdapters(rootDirectory));
-  try {
-    // npm runs a script in the project's root, and keeps the caller's directory in INIT_CWD.
-    console.log(
-      await extractText(session, path.resolve(String(process.env.INIT_CWD ?? ''), filePath), values.password),
-    );
-  } finally {
-    await session.close();
-    await rm(rootDirectory, { recursive: true });
-  }
+  // npm runs a script in the project's root, and keeps the caller's directory in INIT_CWD.
+  const absolutePath = path.resolve(String(process.env.INIT_CWD ?? ''), filePath);
+  console.log(await withTemporarySession((session) => extractText(session, absolutePath, values.password)));
 }
 
-main().catch((error: Error) => {
+runCommand().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

@@ -1,8 +1,9 @@
+import { getOutcomeValue } from '../../dev/getOutcomeValue';
 import { removeMarkers } from '../../src/core/chat/citationMarkers';
 import type { Turn } from '../../src/core/chat/Turn';
 import type { Session } from '../../src/core/openSession';
+import { importArticles } from '../retrieval/importArticles';
 import type { Article } from '../retrieval/readSquadFile';
-import { importArticles } from './importArticles';
 import { computeRate, sampleEvenly } from './sampling';
 import { containsAnswer } from './textMetrics';
 
@@ -24,9 +25,7 @@ export async function evaluateAnswers(
 
   const results: { status: Turn['status']; isCorrect: boolean; isSourceCited: boolean }[] = [];
   for (const { text, sourceId, expectedAnswers } of sampleEvenly(questions, limit)) {
-    const outcome = await services.chat.askQuestion({ text });
-    if (!outcome.ok) throw new Error(`The question (${text}) was refused: ${outcome.code}`);
-    const { status, answer, citedSourceIds } = outcome.value;
+    const { status, answer, citedSourceIds } = getOutcomeValue(await services.chat.askQuestion({ text }));
     const answerText = removeMarkers(answer);
     const isCorrect = expectedAnswers.some((expectedAnswer) => containsAnswer(answerText, expectedAnswer));
     results.push({ status, isCorrect, isSourceCited: citedSourceIds.includes(sourceId) });

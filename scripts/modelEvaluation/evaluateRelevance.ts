@@ -1,8 +1,8 @@
 import { createEngineLoaders } from '../../src/core/models/engineLoaders';
 import type { Session } from '../../src/core/openSession';
 import { computeDotProduct } from '../../src/core/search/vectors/vectorCodec';
+import { importArticles } from '../retrieval/importArticles';
 import type { Article } from '../retrieval/readSquadFile';
-import { importArticles } from './importArticles';
 import { computeRate, sampleEvenly } from './sampling';
 
 /** A false "nothing on this topic" is the worst failure, so the threshold must keep this share of questions. */

@@ -2,15 +2,10 @@ import { withTemporarySession } from '../../dev/node/withTemporarySession';
 import { PASSAGE_TOKEN_BUDGET } from '../../src/core/chat/limits';
 import type { Services } from '../../src/core/createServices';
 import type { Passage } from '../../src/core/search/Passage';
+import { importArticles } from './importArticles';
 import type { Article, LabelledQuestion } from './readSquadFile';
 
-async function importArticle({ knowledge }: Services, { title, body }: Article): Promise<string> {
-  const outcome = await knowledge.createNote({ title, body });
-  if (!outcome.ok) throw new Error(`The article with title (${title}) was refused: ${outcome.code}`);
-  return outcome.value.sourceId;
-}
-
-function retrieve({ search }: Services, { text }: LabelledQuestion) {
+function retrievePassages({ search }: Services, { text }: LabelledQuestion) {
   const { signal } = new AbortController();
   return search.retrievePassages({
     question: text,
@@ -32,9 +27,8 @@ function computeRatio(numerator: number, denominator: number): number | null {
 async function measureRanking(services: Services, articles: readonly Article[]) {
   const passagesByChunkId = new Map<number, Passage>();
   const questions: (LabelledQuestion & { sourceId: string })[] = [];
-  for (const article of articles) {
-    const sourceId = await importArticle(services, article);
-    questions.push(...article.questions.map((question) => ({ ...question, sourceId })));
+  for (const [index, sourceId] of (await importArticles(services, articles)).entries()) {
+    questions.push(...articles[index]!.questions.map((question) => ({ ...question, sourceId })));
     const passages = await services.search.listSourcePassages(sourceId);
     passages.forEach((passage) => passagesByChunkId.set(passage.chunkId, passage));
   }
@@ -44,7 +38,7 @@ async function measureRanking(services: Services, articles: readonly Article[]) 
     const holdsAnswer = ({ sourceId, startOffset, endOffset }: Passage) =>
       sourceId === question.sourceId &&
       question.answers.some(({ start, end }) => startOffset <= start && end <= endOffset);
-    const { isRelevant, passages, rankedChunkIds } = await retrieve(services, question);
+    const { isRelevant, passages, rankedChunkIds } = await retrievePassages(services, question);
     const bestFive = rankedChunkIds.slice(0, 5).flatMap((chunkId) => passagesByChunkId.get(chunkId) ?? []);
     totals.hitsAt1 += Number(bestFive.slice(0, 1).some(holdsAnswer));
     totals.hitsAt5 += Number(bestFive.some(holdsAnswer));
@@ -65,14 +59,15 @@ async function measureRanking(services: Services, articles: readonly Article[]) 
 
 async function countAccepted(services: Services, questions: readonly LabelledQuestion[]): Promise<number> {
   let acceptedCount = 0;
-  for (const question of questions) acceptedCount += Number((await retrieve(services, question)).isRelevant);
+  for (const question of questions)
+    acceptedCount += Number((await retrievePassages(services, question)).isRelevant);
   return acceptedCount;
 }
 
 /** Asks every question of a library that holds only the even-indexed articles. */
 async function measureRefusals(services: Services, articles: readonly Article[]) {
   const importedArticles = articles.filter((_, index) => index % 2 === 0);
-  for (const article of importedArticles) await importArticle(services, article);
+  await importArticles(services, importedArticles);
   const answerable = importedArticles.flatMap(({ questions }) => questions);
   const offTopic = articles.filter((_, index) => index % 2 === 1).flatMap(({ questions }) => questions);
   const refusedCount = offTopic.length - (await countAccepted(services, offTopic));

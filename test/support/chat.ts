@@ -1,3 +1,4 @@
+import { getOutcomeValue } from '../../dev/getOutcomeValue';
 import type { Turn } from '../../src/core/chat/Turn';
 import type { SearchScope } from '../../src/core/search/SearchScope';
 import { createTestServices, type TestServices } from './createTestServices';
@@ -21,15 +22,11 @@ interface Target {
 }
 
 export async function createNote({ services }: TestServices, note: Note): Promise<string> {
-  const outcome = await services.knowledge.createNote(note);
-  if (!outcome.ok) throw new Error(`Creating note (${note.title}) failed with code (${outcome.code})`);
-  return outcome.value.sourceId;
+  return getOutcomeValue(await services.knowledge.createNote(note)).sourceId;
 }
 
 export async function createCategory({ services }: TestServices, name: string): Promise<string> {
-  const outcome = await services.knowledge.createCategory(name);
-  if (!outcome.ok) throw new Error(`Creating category (${name}) failed with code (${outcome.code})`);
-  return outcome.value.categoryId;
+  return getOutcomeValue(await services.knowledge.createCategory(name)).categoryId;
 }
 
 /** Starts the services with the models and `BUDGET_NOTE`. */
@@ -43,9 +40,7 @@ export async function askQuestion(
   text: string,
   target: Target = {},
 ): Promise<Turn> {
-  const outcome = await services.chat.askQuestion({ text, ...target });
-  if (!outcome.ok) throw new Error(`Asking text (${text}) failed with code (${outcome.code})`);
-  return outcome.value;
+  return getOutcomeValue(await services.chat.askQuestion({ text, ...target }));
 }
 
 /** Asks in one thread, one question after another. */

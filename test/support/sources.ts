@@ -1,3 +1,4 @@
+import { getOutcomeValue } from '../../dev/getOutcomeValue';
 import type { ExternalFile } from '../../src/ports/FileStore';
 import type { TestServices } from './createTestServices';
 import { createPdfBytes } from './pdfFiles';
@@ -37,8 +38,5 @@ export async function seedNote(
     categoryId,
   }: { title?: string; body?: string; categoryId?: string } = {},
 ): Promise<string> {
-  const outcome = await services.knowledge.createNote({ title, body, categoryId });
-  if (!outcome.ok)
-    throw new Error(`Creating the note with title (${title}) failed with code (${outcome.code})`);
-  return outcome.value.sourceId;
+  return getOutcomeValue(await services.knowledge.createNote({ title, body, categoryId })).sourceId;
 }

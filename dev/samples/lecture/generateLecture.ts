@@ -13,7 +13,7 @@ const TITLE = 'Lecture 7: Memory and sleep';
 const SENTENCE_PAUSE_MS = 600;
 const PARAGRAPH_PAUSE_MS = 1800;
 
-function voiceSentence(text: string): Int16Array {
+function synthesizeSentence(text: string): Int16Array {
   const samples = decodeWithFfmpeg(execFileSync('espeak-ng', ['-v', 'en-us', '-s', '148', '--stdout', text]));
   const audibleFrameIndexes = computeEnvelope(samples).flatMap((level, index) => (level > 0 ? [index] : []));
   const startMs = audibleFrameIndexes[0]! * ENVELOPE_FRAME_MS;
@@ -37,7 +37,7 @@ function appendSamples(samples: Int16Array): void {
 appendSamples(new Int16Array(toSampleCount(SENTENCE_PAUSE_MS)));
 for (const [paragraphIndex, texts] of paragraphs.entries()) {
   for (const text of texts) {
-    const samples = voiceSentence(text);
+    const samples = synthesizeSentence(text);
     sentences.push({ paragraphIndex, startMs: durationMs, endMs: durationMs + getDurationMs(samples), text });
     fingerprints.push(computeEnvelope(samples).slice(0, FINGERPRINT_FRAME_COUNT));
     appendSamples(samples);

@@ -1,5 +1,6 @@
+import { getOutcomeValue } from '../../dev/getOutcomeValue';
 import type { Services } from '../../src/core/createServices';
-import type { Article } from '../retrieval/readSquadFile';
+import type { Article } from './readSquadFile';
 
 /** Returns the ids of the new sources. */
 export async function importArticles(
@@ -8,9 +9,7 @@ export async function importArticles(
 ): Promise<string[]> {
   const sourceIds: string[] = [];
   for (const { title, body } of articles) {
-    const outcome = await knowledge.createNote({ title, body });
-    if (!outcome.ok) throw new Error(`The article with title (${title}) was refused: ${outcome.code}`);
-    sourceIds.push(outcome.value.sourceId);
+    sourceIds.push(getOutcomeValue(await knowledge.createNote({ title, body })).sourceId);
   }
   return sourceIds;
 }

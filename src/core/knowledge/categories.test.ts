@@ -79,3 +79,13 @@ test('never deletes the default category', async () => {
 
   await expect(knowledge.deleteCategory('general')).rejects.toThrow(RangeError);
 });
+
+test('moves more sources than a statement has parameters', async () => {
+  const { session, knowledge, categoryId } = await startWithCategory();
+  const sourceId = await seedNote(session, { title: 'Plan', body: 'Chapter one.' });
+  const deletedIds = Array.from({ length: 33_000 }, (_, index) => `deleted-${index}`);
+
+  await knowledge.moveSources([...deletedIds, sourceId], categoryId);
+
+  expect(await knowledge.getSource(sourceId)).toMatchObject({ categoryId });
+});

@@ -1,3 +1,4 @@
+import { selectValues } from '../database/selectValues';
 import { fail, succeed, type Outcome } from '../runtime/outcome';
 import { eraseDeletedContent } from '../runtime/writeAheadLog';
 import { createYielder } from '../runtime/yielder';
@@ -48,7 +49,7 @@ export function createSourceOrganization(context: KnowledgeContext) {
         await transaction
           .updateTable('sources')
           .set({ categoryId: await resolveCategoryId(transaction, categoryId) })
-          .where('id', 'in', sourceIds)
+          .where('id', 'in', selectValues(sourceIds))
           .execute();
       });
       changes.emit({ topic: 'sources' });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { ContentDatabase } from '../../database/ContentDatabase';
+import { selectValues } from '../../database/selectValues';
 import { throwIfAborted } from '../../runtime/abort';
 import type { CoreContext } from '../../runtime/CoreContext';
 import { createWorker, type Worker } from '../../runtime/worker';
@@ -25,11 +26,6 @@ async function countChunks(db: ContentDatabase): Promise<number> {
   return rows[0]!.chunkCount;
 }
 
-// The driver binds numbers as REAL, for which FTS5 would scan its whole table. JSON keeps them integers.
-function selectIds(chunkIds: readonly number[]) {
-  return sql`SELECT value FROM json_each(${JSON.stringify(chunkIds)})`;
-}
-
 function deleteIndexRows(
   db: ContentDatabase,
   chunkIds: readonly number[],
@@ -40,7 +36,8 @@ function deleteIndexRows(
     await sql`INSERT INTO chunkIndex (chunkIndex, rank) VALUES ('secure-delete', ${mode})`.execute(
       transaction,
     );
-    await sql`DELETE FROM chunkIndex WHERE rowid IN (${selectIds(chunkIds)})`.execute(transaction);
+    // FTS5 would scan its whole table for a rowid that is bound as REAL.
+    await sql`DELETE FROM chunkIndex WHERE rowid IN ${selectValues(chunkIds)}`.execute(transaction);
   });
 }
 
@@ -88,7 +85,7 @@ export function createIndexPurger({ db, tasks }: CoreContext, onChunksDeleted: (
     }
 
     await truncateWriteAheadLog(db);
-    await sql`DELETE FROM deletedChunks WHERE chunkId IN (${selectIds(chunkIds)})`.execute(db);
+    await sql`DELETE FROM deletedChunks WHERE chunkId IN ${selectValues(chunkIds)}`.execute(db);
     return true;
   }
 

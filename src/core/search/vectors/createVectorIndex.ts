@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { ContentDatabase } from '../../database/ContentDatabase';
+import { selectValues } from '../../database/selectValues';
 import { createYielder } from '../../runtime/yielder';
 import type { ScoredChunk } from '../rankChunks';
 import { VECTORS } from '../retrievalParameters';
@@ -58,7 +59,7 @@ async function rescoreChunks(
 ): Promise<ScoredChunk[]> {
   const { rows } = await sql<{ foundIds: string; vectors: Uint8Array }>`
     SELECT json_group_array(chunkId) AS foundIds, CAST(group_concat(vector, '') AS BLOB) AS vectors
-    FROM chunkVectors WHERE chunkId IN (SELECT value FROM json_each(${JSON.stringify(chunkIds)}))
+    FROM chunkVectors WHERE chunkId IN ${selectValues(chunkIds)}
     HAVING count(*) > 0
   `.execute(db);
   const [row] = rows;

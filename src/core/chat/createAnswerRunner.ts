@@ -103,8 +103,8 @@ export function createAnswerRunner(
       activeAnswer.end();
       changes.emit({ topic: 'messages', id: job.threadId });
     });
-    // Shutdown waits for the answer to be stored. The caller receives any error.
-    tasks.run('answer question', () => Promise.allSettled([outcome]));
+    // Shutdown waits for the answer to be stored.
+    tasks.track(outcome);
     return outcome;
   };
 }

@@ -1,10 +1,9 @@
 import type { ContentDatabase } from '../database/ContentDatabase';
+import { filterByScope } from '../search/scopeFilters';
 import type { SearchScope } from '../search/SearchScope';
 
 export function selectSourcesInScope(db: ContentDatabase, scope: SearchScope) {
-  const query = db.selectFrom('sources').select(['id', 'title', 'categoryId']);
-  if (scope.kind === 'category') return query.where('categoryId', '=', scope.categoryId);
-  return scope.kind === 'source' ? query.where('id', '=', scope.sourceId) : query;
+  return db.selectFrom('sources').select(['id', 'title', 'categoryId']).where(filterByScope('id', scope));
 }
 
 /** Returns those of `sourceIds` that still exist and are in `scope`. */

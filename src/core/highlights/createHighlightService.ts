@@ -57,7 +57,7 @@ export function createHighlightService(
       setProgress(recordingId, null);
     });
     generations.set(recordingId, { controller, outcome });
-    tasks.run('highlights', () => outcome);
+    tasks.track(outcome);
     return outcome;
   }
 

@@ -1,6 +1,6 @@
 import type { IdGenerator } from '../../ports/IdGenerator';
 import type { ContentDatabase } from '../database/ContentDatabase';
-import type { ParagraphSegment } from '../database/tables/recordings';
+import { toParagraph } from '../recordings/paragraphStore';
 import { trimRange } from '../text/splitSentences';
 import type { TextRange } from '../text/TextRange';
 import type { Highlight } from './HighlightService';
@@ -27,12 +27,13 @@ export async function saveUserHighlight(
   transaction: ContentDatabase,
   { id, paragraphId, range }: { id: string; paragraphId: string; range?: TextRange },
 ): Promise<string | null> {
-  const { recordingId, ...row } = await transaction
+  const row = await transaction
     .selectFrom('paragraphs')
     .selectAll()
     .where('id', '=', paragraphId)
     .executeTakeFirstOrThrow(() => new Error(`paragraphId (${paragraphId}) does not exist`));
-  const paragraph = { ...row, segments: JSON.parse(row.segments) as ParagraphSegment[] };
+  const paragraph = toParagraph(row);
+  const { recordingId } = paragraph;
   const end = Math.min(range?.end ?? Infinity, paragraph.text.length);
   const quote = createQuote(paragraph, trimRange(paragraph.text, { start: range?.start ?? 0, end }));
   if (quote.quote === '') return null;

@@ -42,7 +42,7 @@ export function createPlaybackService(
   function enqueueCommand(command: () => Promise<void>): Promise<void> {
     if (tasks.shutdownSignal.aborted) return lastCommand;
     lastCommand = lastCommand.then(command).catch(handleError);
-    tasks.run('playback command', () => lastCommand);
+    tasks.track(lastCommand);
     return lastCommand;
   }
 

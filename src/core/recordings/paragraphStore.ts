@@ -1,5 +1,7 @@
+import type { Selectable } from 'kysely';
+
 import type { ContentDatabase } from '../database/ContentDatabase';
-import type { ParagraphSegment } from '../database/tables/recordings';
+import type { ParagraphSegment, RecordingTables } from '../database/tables/recordings';
 import { indexNewParagraphs, reindexParagraph } from './search/searchEntries';
 
 // The only writer of `paragraphs`, so that the search index always agrees with it.
@@ -30,6 +32,15 @@ const INSERT_BATCH_SIZE = 100;
 function encodeFlag(flag: boolean | undefined): 0 | 1 | undefined {
   if (flag === undefined) return undefined;
   return flag ? 1 : 0;
+}
+
+export function toParagraph(row: Selectable<RecordingTables['paragraphs']>): Paragraph {
+  return {
+    ...row,
+    segments: JSON.parse(row.segments) as ParagraphSegment[],
+    edited: row.edited === 1,
+    isUnclear: row.isUnclear === 1,
+  };
 }
 
 export async function insertParagraphs(
@@ -98,10 +109,5 @@ export async function listParagraphs(
     .where('revision', '=', revision ?? currentRevision)
     .orderBy('index')
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    segments: JSON.parse(row.segments) as ParagraphSegment[],
-    edited: row.edited === 1,
-    isUnclear: row.isUnclear === 1,
-  }));
+  return rows.map(toParagraph);
 }

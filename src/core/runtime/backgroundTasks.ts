@@ -7,6 +7,8 @@ export interface BackgroundTasks {
   shutdownSignal: AbortSignal;
   /** Starts `task`, unless the services have shut down. Errors other than `AbortError` are reported. */
   run(taskName: string, task: () => Promise<unknown>): void;
+  /** Makes shutdown wait for `promise` to settle. Its caller handles a rejection, so none is reported. */
+  track(promise: Promise<unknown>): void;
   /** Registers `cleanup`, such as an unsubscribe function, to run when shutdown begins. */
   onShutdown(cleanup: () => unknown): void;
   /** Resolves when no task is running. */
@@ -31,13 +33,19 @@ export function createBackgroundTasks(errorReporter: ErrorReporter): BackgroundT
     while (runningTasks.size > 0) await Promise.all(runningTasks);
   }
 
+  function trackPromise(promise: Promise<unknown>): void {
+    const settled: Promise<void> = Promise.allSettled([promise]).then(
+      () => void runningTasks.delete(settled),
+    );
+    runningTasks.add(settled);
+  }
+
   return {
     shutdownSignal: shutdownController.signal,
     run(taskName, task) {
-      if (shutdownController.signal.aborted) return;
-      const promise = runAndReport(taskName, task).finally(() => runningTasks.delete(promise));
-      runningTasks.add(promise);
+      if (!shutdownController.signal.aborted) trackPromise(runAndReport(taskName, task));
     },
+    track: trackPromise,
     onShutdown: (cleanup) => void cleanups.push(cleanup),
     waitUntilIdle,
     async shutDown() {

@@ -1,7 +1,6 @@
 import type { IdGenerator } from '../../ports/IdGenerator';
 import type { ContentDatabase } from '../database/ContentDatabase';
-import type { ParagraphSegment } from '../database/tables/recordings';
-import { insertParagraphs, updateParagraph } from '../recordings/paragraphStore';
+import { insertParagraphs, toParagraph, updateParagraph } from '../recordings/paragraphStore';
 import type { WindowRecognition } from '../speech/recognizeWindow';
 import type { JobRow } from './jobStore';
 import { buildParagraphs, type ParagraphDraft } from './paragraphBuilder';
@@ -38,10 +37,7 @@ export async function appendWindow(
     const { startMs, endMs } = speechWindow;
     drafts = [{ text: '', startMs, endMs, segments: [{ offset: 0, startMs, endMs }] }];
   } else if (lastRow && !lastRow.isUnclear && !lastRow.edited) {
-    drafts = buildParagraphs(sentences, {
-      ...lastRow,
-      segments: JSON.parse(lastRow.segments) as ParagraphSegment[],
-    });
+    drafts = buildParagraphs(sentences, toParagraph(lastRow));
     const { text, endMs, segments } = drafts.shift()!;
     await updateParagraph(transaction, lastRow.id, { text, endMs, segments });
   } else {

@@ -83,7 +83,7 @@ export function createTranslationRunner(
       translateAndStore(request, { signal, onOutput: publishOutput }),
     ).catch((error: unknown) => fail(toFailureCode(error)));
     // Shutdown waits for the translation to be stored.
-    tasks.run('translate', () => pendingResult);
+    tasks.track(pendingResult);
 
     const result = await pendingResult;
     if (result.ok) options.onChange({ ...request, output: result.value.output, status: 'done' });

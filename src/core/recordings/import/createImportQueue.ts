@@ -89,9 +89,8 @@ export function createImportQueue(context: CoreContext, onImported: (recordingId
       const onProgress = (copiedFraction: number) => updateEntry(id, { copiedFraction });
       return runJob({ id, file, origin, signal: controller.signal, onProgress });
     });
-    const settledResult = Promise.allSettled([result]);
-    lastImport = settledResult;
-    tasks.run('import a recording', () => settledResult);
+    lastImport = Promise.allSettled([result]);
+    tasks.track(result);
     return result;
   }
 

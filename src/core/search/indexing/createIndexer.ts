@@ -22,8 +22,7 @@ export function createIndexer(context: CoreContext, onIndexed: () => void) {
       if (runsBySourceId.get(sourceId) === settledRun) runsBySourceId.delete(sourceId);
     });
     runsBySourceId.set(sourceId, settledRun);
-    // The caller handles the error. Shutdown only has to wait for the run.
-    tasks.run('index source', () => settledRun);
+    tasks.track(settledRun);
     return run;
   }
 

@@ -123,8 +123,8 @@ export function createConversation(
       activeTurn = null;
       store.set(turnAtom, null);
     });
-    // Shutdown waits for the capture file to be deleted. The caller receives any error.
-    tasks.run('voice turn', () => Promise.allSettled([pendingResult]));
+    // Shutdown waits for the capture file to be deleted.
+    tasks.track(pendingResult);
     try {
       const result = await pendingResult;
       return result.ok && !turn.isMuted ? await speech.speak(result.value) : result;

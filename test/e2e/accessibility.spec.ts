@@ -1,9 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { getButton } from './support/buttons';
 import { openNewChat, submitQuestion } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { openTranslate } from './support/translate';
-import { getButton, openWorkspace } from './support/workspace';
+import { openWorkspace } from './support/workspace';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** Contrast is measured after the app's transitions, which have no event to wait for. */

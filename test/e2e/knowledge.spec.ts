@@ -1,7 +1,6 @@
 import { createPdfBytes, PROTECTED_PDF } from '../support/pdfFiles';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 async function chooseFiles(page, files) {
   await pressButton(page, 'Add');

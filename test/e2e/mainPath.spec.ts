@@ -1,8 +1,9 @@
 import { resolve } from 'node:path';
 
+import { getButton } from './support/buttons';
 import { openNewChat, submitQuestion } from './support/chat';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/workspace';
+import {} from './support/workspace';
 
 const LECTURE_PATH = resolve(__dirname, '../../dev/samples/lecture/lecture.wav');
 

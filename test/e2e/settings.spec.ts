@@ -1,6 +1,5 @@
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('a backup brings the library back after "Erase everything"', async ({ app, page }) => {
   await app.open({ start: 'samples' });

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
+import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
-import { getButton, importLecture, openTranscribedLecture, openWorkspace } from './support/workspace';
+import { importLecture, openTranscribedLecture, openWorkspace } from './support/workspace';
 
 const CURRENT_PARAGRAPH = /^Current paragraph/;
 

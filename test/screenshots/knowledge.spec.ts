@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 
+import { pressButton } from '../e2e/support/buttons';
 import { createPdfBytes, PROTECTED_PDF } from '../support/pdfFiles';
 import { expect, test } from './support/fixtures';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 async function chooseFiles(page, files: Record<string, string | Uint8Array>) {
   await pressButton(page, 'Add');

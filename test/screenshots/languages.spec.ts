@@ -1,5 +1,6 @@
 import { createI18n } from '../../src/i18n/createI18n';
-import { getButton, LECTURE_TITLE } from '../e2e/support/workspace';
+import { getButton } from '../e2e/support/buttons';
+import { LECTURE_TITLE } from '../e2e/support/workspace';
 import { expect, test } from './support/fixtures';
 
 /** German has the longest words, and Japanese wraps without spaces. LANGUAGES=fr,ko selects others. */

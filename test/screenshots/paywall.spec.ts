@@ -7,7 +7,7 @@ async function openPaywall(page) {
   await page.getByRole('button', { name: /Pro/ }).first().click();
 }
 
-function useUpQuota(app, kind) {
+function consumeQuota(app, kind) {
   return app.evaluate(async ({ services: { billing } }, quotaKind) => {
     let reservation;
     while ((reservation = await billing.reserveQuota(quotaKind))) await reservation.commit();
@@ -16,7 +16,7 @@ function useUpQuota(app, kind) {
 
 test('no questions left', async ({ app, page, capture }) => {
   await app.open({ start: 'samples' });
-  await useUpQuota(app, 'chatQuestions');
+  await consumeQuota(app, 'chatQuestions');
   await openNewChat(page);
   await submitQuestion(page, 'What is the participant budget?');
   await expect(page.getByText('$24.99', { exact: true })).toBeVisible();
@@ -25,7 +25,7 @@ test('no questions left', async ({ app, page, capture }) => {
 
 test('no translations left', async ({ app, page, capture }) => {
   await app.open({ start: 'models' });
-  await useUpQuota(app, 'translations');
+  await consumeQuota(app, 'translations');
   await openTranslate(page);
   await submitText(page, 'Good morning.');
   await expect(page.getByText('$24.99', { exact: true })).toBeVisible();

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { pressButton } from '../e2e/support/buttons';
 import { createPdfBytes, PROTECTED_PDF } from '../support/pdfFiles';
 import { expect, test } from './support/fixtures';
 
@@ -10,8 +11,6 @@ Practice that is spread over days is remembered longer than the same practice in
 ## What to do
 
 Review after one day, then after a week. The full schedule is at https://example.org/spacing.`;
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 async function openSource(page, title) {
   await page.getByRole('button', { name: title }).last().click();

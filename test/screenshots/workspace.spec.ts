@@ -1,4 +1,5 @@
-import { getButton, importLecture, openTranscribedLecture, openWorkspace } from '../e2e/support/workspace';
+import { getButton } from '../e2e/support/buttons';
+import { importLecture, openTranscribedLecture, openWorkspace } from '../e2e/support/workspace';
 import { expect, test } from './support/fixtures';
 
 test('from not transcribed to running', async ({ app, page, capture }) => {

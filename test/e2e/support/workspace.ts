@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import type { createAppDriver } from './appDriver';
+import { getButton } from './buttons';
 
 export const LECTURE_TITLE = 'Lecture 7: Memory and sleep';
 
 export interface WorkspaceFixtures {
   app: ReturnType<typeof createAppDriver>;
   page: Page;
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** Imports the sample lecture, transcribes it unless told not to, and returns its id. */

@@ -74,14 +74,21 @@ describe('scope', () => {
 });
 
 describe('earlier turns', () => {
-  test('let a follow-up question be answered', async () => {
+  test('are quoted in the prompt of a follow-up question', async () => {
     const testServices = await createChatServices();
 
-    const [, followUp] = await askQuestions(testServices, [BUDGET_QUESTION, 'Why is that?']);
+    await askQuestions(testServices, [BUDGET_QUESTION, 'Why is that?']);
 
     expect(listPrompts(testServices).at(-1)).toContain(
       `Q: ${BUDGET_QUESTION}\nA: The budget is 40,000 euros.`,
     );
+  });
+
+  test('let a follow-up question find its source', async () => {
+    const testServices = await createChatServices();
+
+    const [, followUp] = await askQuestions(testServices, [BUDGET_QUESTION, 'Why is that?']);
+
     expect(followUp?.citedSourceIds).toEqual([testServices.sourceId]);
   });
 

@@ -132,7 +132,7 @@ test('a keyword miss is not refused while embedding is incomplete', async () => 
   expect((await retrievePassages(app, 'How do the volcanoes of Iceland erupt?')).isRelevant).toBe(true);
 });
 
-test('keywords answer when the embedder fails, and the error is reported', async () => {
+test('keywords answer when the embedder fails', async () => {
   const app = await createLibrary({ hasModels: true });
   app.adapters.embedder.failNextEmbedding();
 

@@ -24,19 +24,33 @@ function shortenRemuxedFiles({ adapters: { audioDecoder }, id }) {
     decode(path, path.endsWith('.m4a') && !path.includes(id) ? { ...options, startMs: 1_000 } : options);
 }
 
-test.each([
+describe.each([
   ['an ADTS stream', () => createAdtsFile(2_000), 'm4a'],
   ['a video with AAC', () => getVideoFile('aac-audio.mp4'), 'm4a'],
   ['a video with another codec', () => getVideoFile('pcm-audio.mov'), 'wav'],
-])('replaces %s with one audio-only file', async (_name, createFile, extension) => {
-  const app = await createAppWithUnprepared(await createFile());
+])('the replacement of %s', (_name, createFile, extension) => {
+  test(`is an audio-only ${extension} file`, async () => {
+    const app = await createAppWithUnprepared(await createFile());
 
-  const { filePath, durationMs } = await app.prepare();
+    const { filePath } = await app.prepare();
 
-  const container = await inspectContainer(app.adapters.fileStore, filePath, new AbortController().signal);
-  expect(container).toMatchObject({ extension, hasAudio: true, hasVideo: false });
-  expect(durationMs).toBeCloseTo(2_000, -2);
-  expect(await listAudioFiles(app)).toEqual([filePath]);
+    const container = await inspectContainer(app.adapters.fileStore, filePath, new AbortController().signal);
+    expect(container).toMatchObject({ extension, hasAudio: true, hasVideo: false });
+  });
+
+  test('has the duration of the original', async () => {
+    const app = await createAppWithUnprepared(await createFile());
+
+    expect((await app.prepare()).durationMs).toBeCloseTo(2_000, -2);
+  });
+
+  test('is the only file left', async () => {
+    const app = await createAppWithUnprepared(await createFile());
+
+    const { filePath } = await app.prepare();
+
+    expect(await listAudioFiles(app)).toEqual([filePath]);
+  });
 });
 
 test('keeps the original when the replacement is shorter', async () => {
@@ -60,13 +74,21 @@ test("decodes a video's audio to WAV when the copied track is shorter", async ()
   expect(app.adapters.errorReporter.takeErrors()).toHaveLength(1);
 });
 
-test('keeps the original and says so when the disk is full', async () => {
+test('keeps the original when the disk is full', async () => {
   const app = await createAppWithUnprepared(await createAdtsFile(2_000));
   jest.spyOn(app.adapters.fileStore, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
 
   const { filePath } = await app.prepare();
 
   expect(await listAudioFiles(app)).toEqual([filePath]);
+});
+
+test('fails with insufficient_storage when the disk is full', async () => {
+  const app = await createAppWithUnprepared(await createAdtsFile(2_000));
+  jest.spyOn(app.adapters.fileStore, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
+
+  await app.prepare();
+
   expect(app.context.store.get(app.services.recordings.preparationFailuresAtom)).toEqual({
     [app.id]: 'insufficient_storage',
   });

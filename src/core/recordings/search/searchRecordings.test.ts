@@ -51,12 +51,19 @@ test.each(['', '*', '"', 'NEAR(', 'cerebellum'])('finds nothing for %j', async (
   expect(await search(query)).toEqual([]);
 });
 
-test('finds a recording by its new title only', async () => {
+test('finds a recording by its new title', async () => {
   const { recordingId, search, services } = await createAppWithLecture();
 
   await services.recordings.renameRecording(recordingId, 'Seminar');
 
   expect(await search('seminar')).toMatchObject([{ recordingId, firstMatch: null }]);
+});
+
+test('does not find a recording by its previous title', async () => {
+  const { recordingId, search, services } = await createAppWithLecture();
+
+  await services.recordings.renameRecording(recordingId, 'Seminar');
+
   expect(await search('memory')).toEqual([]);
 });
 
@@ -68,12 +75,19 @@ test('ranks a title match above a newer transcript match', async () => {
   expect(await app.search('sleep')).toMatchObject([{ title: 'Memory and sleep' }, { title: 'Newer' }]);
 });
 
-test('finds an edited paragraph by its new text only', async () => {
+test('finds an edited paragraph by its new text', async () => {
   const { context, paragraphs, search } = await createAppWithLecture();
 
   await updateParagraph(context.db, paragraphs[0].id, { text: 'Good morning.', edited: true });
 
   expect(await search('morning')).toHaveLength(1);
+});
+
+test('does not find an edited paragraph by its previous text', async () => {
+  const { context, paragraphs, search } = await createAppWithLecture();
+
+  await updateParagraph(context.db, paragraphs[0].id, { text: 'Good morning.', edited: true });
+
   expect(await search('welcome')).toEqual([]);
 });
 

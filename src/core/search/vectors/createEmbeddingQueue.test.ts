@@ -118,7 +118,7 @@ test('embeds again what another embedder embedded', async () => {
   expect(app.adapters.embedder.takeEmbeddedTexts()).toEqual(['Zebras graze.']);
 });
 
-test('a source that fails is reported and does not hold up the next', async () => {
+test('a source that fails does not block the next', async () => {
   const app = await createTestServices({ hasModels: false });
   await addSource(app, { id: 'old', body: 'Old.', createdAt: 1 });
   await addSource(app, { id: 'new', body: 'New.', createdAt: 2 });

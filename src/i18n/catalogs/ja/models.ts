@@ -3,7 +3,7 @@ import type * as en from '../en/models';
 
 export const models: Translation<typeof en.models, 'ja'> = {
   welcome: {
-    title: '聞いて、読んで、残す',
+    title: '聞く、読む、残す',
     privacy: 'データはすべてこの端末に保存。アカウントは不要で、クラウドにも送りません。',
     record: {
       title: '録音して文字起こし',

@@ -24,7 +24,7 @@ export const paywall: Translation<typeof en.paywall, 'ja'> = {
   },
   passes: { month: '1か月パス', year: '1年パス' },
   buy: { month: '1か月パスを購入', year: '1年パスを購入' },
-  until: '{{date}}まで',
+  until: '〜{{date}}',
   noRenewal: 'お支払いは1回のみ。自動課金はありません。',
   noRenewalWithPrice: '{{price}}の1回払い。自動課金はありません。',
   pending: {

@@ -45,7 +45,7 @@ export const settings: Translation<typeof en.settings, 'ja'> = {
     title: 'バックアップと復元',
     intro:
       'ライブラリはこの端末にのみ保存され、クラウドバックアップの対象外です。バックアップは、すべてを1つにまとめたファイルです。この端末以外の場所に保管してください。',
-    never: 'バックアップはまだありません',
+    never: 'まだありません',
     last: '前回のバックアップ：{{date}}',
     contents: '資料、録音、チャット、翻訳',
     create: '今すぐバックアップ',

@@ -3,8 +3,8 @@ import type * as en from '../en/models';
 
 export const models: Translation<typeof en.models, 'ko'> = {
   welcome: {
-    title: '듣고 읽은 것을 간직하세요',
-    privacy: '모든 내용은 이 기기에만 저장됩니다. 계정이 필요 없고 클라우드 백업도 꺼져 있습니다.',
+    title: '듣고, 읽고, 남기기',
+    privacy: '모든 내용은 이 기기에만 저장됩니다. 계정도, 클라우드 백업도 없습니다.',
     record: {
       title: '녹음하고 텍스트로 변환',
       message: '강의와 회의를 재생, 수정, 인용할 수 있는 텍스트로 바꿉니다.',

@@ -7,6 +7,9 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radii, spacing, type ColorName } from './tokens';
 
+// A compact button shares its line with other controls.
+const MAX_COMPACT_LABEL_SCALE = 1.6;
+
 const variants = {
   primary: { foreground: 'onAccent', background: 'accent' },
   soft: { foreground: 'accent', background: 'accentSoft' },
@@ -73,6 +76,7 @@ export function Button({
           weight="semibold"
           color={foreground}
           align="center"
+          maxFontSizeMultiplier={isCompact ? MAX_COMPACT_LABEL_SCALE : undefined}
           style={styles.label}
         >
           {label}
@@ -84,7 +88,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
-  compactTarget: { alignItems: 'flex-start' },
+  compactTarget: { alignItems: 'flex-start', paddingVertical: spacing.xs },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', maxWidth: '100%' },
   regular: {
     flexGrow: 1,

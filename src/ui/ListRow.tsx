@@ -5,6 +5,7 @@ import { GroupedRow, type GroupedRowProps } from './GroupedRow';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { spacing, type ColorName } from './tokens';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 type ListRowProps = Omit<GroupedRowProps, 'children' | 'style'> & {
   title: string;
@@ -30,6 +31,7 @@ export function ListRow({
   chevron,
   ...rowProps
 }: ListRowProps) {
+  const isValueStacked = useIsNarrowScreen();
   return (
     <GroupedRow {...rowProps}>
       <View style={styles.row}>
@@ -45,8 +47,9 @@ export function ListRow({
           ) : (
             subtitle
           )}
+          {value && isValueStacked ? <Text color="secondaryText">{value}</Text> : null}
         </View>
-        {value ? (
+        {value && !isValueStacked ? (
           <Text color="secondaryText" align="right" style={styles.value}>
             {value}
           </Text>

@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
@@ -85,5 +86,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   inert: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  message: { flex: 1, paddingVertical: spacing.lg },
 });

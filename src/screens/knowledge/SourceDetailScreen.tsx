@@ -15,6 +15,7 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { NavigationHeader } from '../../ui/NavigationHeader';
 import { Screen } from '../../ui/Screen';
+import { useIsLandscapePhone } from '../../ui/useIsLandscapePhone';
 import { PdfSourceContent } from './detail/PdfSourceContent';
 import { ZoomableImage } from './detail/SourceImage';
 import { SourceSheets, type SourceSheetName } from './detail/SourceSheets';
@@ -26,6 +27,7 @@ function SourceDetail({ source, params }: { source: Source; params: RootRoutes['
   const navigation = useAppNavigation();
   const { knowledge } = useServices();
   const showFailure = useShowFailure();
+  const isLandscapePhone = useIsLandscapePhone();
   const [openSheet, setOpenSheet] = useState<SourceSheetName | null>(null);
   const [isImageEnlarged, setIsImageEnlarged] = useState(false);
   const [initialBodyVersion] = useState(source.bodyVersion);
@@ -42,6 +44,13 @@ function SourceDetail({ source, params }: { source: Source; params: RootRoutes['
   const contentProps = { source, markedRange, onOpenSheet: setOpenSheet, onEditText: editText.run };
   const closeImage = () => setIsImageEnlarged(false);
   useBackButton(isImageEnlarged ? closeImage : undefined);
+
+  const canAsk = hasSearchableBody(source);
+  const askProps = {
+    icon: MessageCircle,
+    label: t('knowledge.detail.ask'),
+    onPress: () => navigation.navigate('Conversation', { scope: { kind: 'source', sourceId } }),
+  };
 
   if (isImageEnlarged && filePath) {
     return (
@@ -61,10 +70,11 @@ function SourceDetail({ source, params }: { source: Source; params: RootRoutes['
       header={
         <NavigationHeader
           scrolledTitle={source.title}
-          title={source.kind === 'pdf' || markedRange ? source.title : undefined}
+          title={source.kind === 'pdf' ? source.title : undefined}
           onBack={navigation.goBack}
           actions={
             <>
+              {canAsk && isLandscapePhone && <IconButton {...askProps} variant="accent" />}
               {hasEditableBody(source) && (
                 <IconButton
                   icon={Pencil}
@@ -82,15 +92,7 @@ function SourceDetail({ source, params }: { source: Source; params: RootRoutes['
           }
         />
       }
-      footer={
-        hasSearchableBody(source) && (
-          <Button
-            icon={MessageCircle}
-            label={t('knowledge.detail.ask')}
-            onPress={() => navigation.navigate('Conversation', { scope: { kind: 'source', sourceId } })}
-          />
-        )
-      }
+      footer={canAsk && !isLandscapePhone && <Button {...askProps} />}
     >
       {source.kind === 'pdf' && filePath ? (
         <PdfSourceContent {...contentProps} filePath={filePath} citedPageNumber={params.pageNumber} />

@@ -7,6 +7,7 @@ import { Card } from '../../../ui/Card';
 import { MarkedText } from '../../../ui/MarkedText';
 import { Text } from '../../../ui/Text';
 import { radii, spacing } from '../../../ui/tokens';
+import { useIsShortScreen } from '../../../ui/useIsShortScreen';
 
 interface CitedPassageCardProps {
   sourceId: string;
@@ -18,6 +19,7 @@ interface CitedPassageCardProps {
 /** Shows the passage beside its page, because the native viewers cannot mark text. */
 export function CitedPassageCard({ sourceId, pageNumber, range, onPress }: CitedPassageCardProps) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const { data: excerpt } = useExcerpt(sourceId, range);
   if (!excerpt) return null;
 
@@ -31,7 +33,12 @@ export function CitedPassageCard({ sourceId, pageNumber, range, onPress }: Cited
           {t('knowledge.detail.showInText')}
         </Text>
       </View>
-      <MarkedText variant="secondary" numberOfLines={3} text={excerpt.text} ranges={[excerpt.range]} />
+      <MarkedText
+        variant="secondary"
+        numberOfLines={isShortScreen ? 1 : 3}
+        text={excerpt.text}
+        ranges={[excerpt.range]}
+      />
     </Card>
   );
 }

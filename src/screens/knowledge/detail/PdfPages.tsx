@@ -73,6 +73,6 @@ export function PdfPages({ source, filePath, pageNumber, onPageChange }: PdfPage
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
+  viewer: { flex: 1, paddingHorizontal: spacing.sm, paddingTop: spacing.sm, paddingBottom: 1 },
   position: { position: 'absolute', top: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
 });

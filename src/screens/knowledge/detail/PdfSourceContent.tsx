@@ -9,6 +9,7 @@ import { ContentScrollView } from '../../../ui/ContentScrollView';
 import { EmptyState } from '../../../ui/EmptyState';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/tokens';
+import { useIsShortScreen } from '../../../ui/useIsShortScreen';
 import { CitedPassageCard } from './CitedPassageCard';
 import { PagesWithoutTextNotice } from './PagesWithoutTextNotice';
 import { PdfPages } from './PdfPages';
@@ -39,6 +40,8 @@ export function PdfSourceContent({
   onEditText,
 }: PdfSourceContentProps) {
   const { t } = useTranslation();
+  // The menu also leads to the category and the topics, so a short screen gives their row to the pages.
+  const isShortScreen = useIsShortScreen();
   const [tab, setTab] = useState<(typeof TABS)[number]>('pages');
   const [pageNumber, setPageNumber] = useState(citedPageNumber ?? 1);
   const hasText = source.textStatus !== 'none';
@@ -47,7 +50,7 @@ export function PdfSourceContent({
   return (
     <>
       <View style={styles.controls}>
-        <SourceChips source={source} onOpenSheet={onOpenSheet} />
+        {!isShortScreen && <SourceChips source={source} onOpenSheet={onOpenSheet} />}
         {hasText && <SegmentedControl options={tabs} value={tab} onChange={setTab} />}
         <TextStatusNotice source={source} onEditText={onEditText} />
         {hasText && !citedPageNumber && <PagesWithoutTextNotice sourceId={source.id} />}

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { TranscriptionJob } from '../../../../core/transcription/TranscriptionService';
 import { useServices } from '../../../../state/services';
@@ -36,7 +36,7 @@ export function JobStatus({ recordingId, durationMs, job }: JobStatusProps) {
   const timeLeft = progress?.remainingMs == null ? undefined : formatTimeLeft(progress.remainingMs);
 
   return (
-    <>
+    <ScrollView alwaysBounceVertical={false} style={styles.container}>
       {job.failureCode ? (
         <View style={styles.failure}>
           <Notice
@@ -89,11 +89,13 @@ export function JobStatus({ recordingId, durationMs, job }: JobStatusProps) {
         cancelLabel={t('workspace.job.keep')}
         actions={[{ label: t('common.discard'), destructive: true, onPress: cancel.run }]}
       />
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // As high as its content. It scrolls only where large text would push the player off the screen.
+  container: { flexGrow: 0 },
   failure: { gap: spacing.xs, marginHorizontal: spacing.lg, marginVertical: spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWorkspace } from '../support/workspace';
 
@@ -37,6 +37,23 @@ test('a screen reader adjusts the position by ten seconds', async () => {
   await waitUntilIdle();
 
   expect(adapters.audioPlayer.getState().positionMs).toBe(10_000);
+});
+
+test('transcribing again starts from the options of the cancelled attempt', async () => {
+  const { adapters, services, recordingId, pressButton } = await renderWorkspace();
+  const releaseRecognizer = adapters.speechRecognizer.holdRecognitions(0);
+  await act(async () => {
+    await services.transcription.enqueue(recordingId, { language: 'mixed', vocabulary: 'Lindqvist' });
+    const cancellation = services.transcription.cancel(recordingId);
+    releaseRecognizer();
+    await cancellation;
+  });
+
+  await pressButton('More options');
+  await pressButton('Transcribe again');
+
+  expect(await screen.findByRole('button', { name: /Mixed languages/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Lindqvist/ })).toBeOnTheScreen();
 });
 
 test('leaving the workspace pauses playback', async () => {

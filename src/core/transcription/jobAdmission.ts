@@ -45,15 +45,21 @@ export async function admitJob(
       .where('recordingId', '=', recordingId)
       .execute();
   } else {
+    const { language = 'auto', vocabulary = '' } = options;
     if (failedJob) await discardJob(transaction, failedJob, 'none');
+    await transaction
+      .updateTable('recordings')
+      .set({ requestedLanguage: language, vocabulary })
+      .where('id', '=', recordingId)
+      .execute();
     await transaction
       .insertInto('transcriptionJobs')
       .values({
         recordingId,
         // A first transcript is written in place, so that its finished paragraphs are usable after a failure.
         revision: failedJob?.revision ?? transcriptRevision + (transcriptStatus === 'done' ? 1 : 0),
-        language: options.language ?? 'auto',
-        vocabulary: options.vocabulary ?? '',
+        language,
+        vocabulary,
         isLengthUnlimited: canTranscribe(Infinity) ? 1 : 0,
         previousStatus: failedJob ? 'none' : transcriptStatus,
         queuedAt,

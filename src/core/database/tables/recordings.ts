@@ -26,6 +26,9 @@ export interface RecordingTables {
     /** The revision of `paragraphs` that is the transcript. */
     transcriptRevision: Generated<number>;
     language: string | null;
+    /** With `vocabulary`, the options of the latest transcription, which the next one starts from. */
+    requestedLanguage: Generated<string>;
+    vocabulary: Generated<string>;
     addedSourceId: string | null;
     playbackPositionMs: Generated<number>;
     /** Identifies the delivery that created the recording, so that a repeated delivery is not imported again. */

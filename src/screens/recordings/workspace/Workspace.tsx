@@ -66,13 +66,11 @@ export function Workspace({
         editedCount: paragraphs.filter(({ edited }) => edited).length,
         onClose: showTranscript,
       };
-      return (
-        <TranscribePanel recordingId={recordingId} status={transcriptStatus} replacement={replacement} />
-      );
+      return <TranscribePanel recording={recording} replacement={replacement} />;
     }
     if (hasTranscript)
       return <TranscriptTab {...{ recordingId, paragraphs, positionMsAtom, isFinished, editor, find }} />;
-    if (!job) return <TranscribePanel recordingId={recordingId} status={transcriptStatus} />;
+    if (!job) return <TranscribePanel recording={recording} />;
     return <EmptyJobTranscript hasFailed={job.failureCode !== null} />;
   }
 

@@ -9,6 +9,8 @@ export const recordingsSchema = [
     transcriptStatus TEXT NOT NULL DEFAULT 'none',
     transcriptRevision INTEGER NOT NULL DEFAULT 0,
     language TEXT,
+    requestedLanguage TEXT NOT NULL DEFAULT 'auto',
+    vocabulary TEXT NOT NULL DEFAULT '',
     addedSourceId TEXT REFERENCES sources (id) ON DELETE SET NULL,
     playbackPositionMs INTEGER NOT NULL DEFAULT 0,
     importKey TEXT UNIQUE,

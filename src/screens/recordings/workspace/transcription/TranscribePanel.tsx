@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FREE_TRANSCRIPTION_LIMIT_MS } from '../../../../core/billing/limits';
-import type { TranscriptStatus } from '../../../../core/database/tables/recordings';
+import type { Recording } from '../../../../core/recordings/recordingStore';
 import { useAppNavigation } from '../../../../state/routes';
 import { useServices } from '../../../../state/services';
 import { useFormatters } from '../../../../state/useFormatters';
@@ -27,8 +27,7 @@ import { VocabularyRow } from './VocabularyRow';
 const ICONS = { first: AudioLines, again: undefined, noSpeech: VolumeX };
 
 interface TranscribePanelProps {
-  recordingId: string;
-  status: TranscriptStatus;
+  recording: Recording;
   /** Set when the new transcript would replace one that has text. */
   replacement?: { editedCount: number; onClose: () => void };
 }
@@ -54,13 +53,14 @@ function TooLongOffer() {
 }
 
 /** The options and the button that start a transcription, or the offer of Pro for a recording over the limit. */
-export function TranscribePanel({ recordingId, status, replacement }: TranscribePanelProps) {
+export function TranscribePanel({ recording, replacement }: TranscribePanelProps) {
+  const { id: recordingId, transcriptStatus: status } = recording;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isFree = useAtomValue(useServices().billing.entitlementAtom).tier === 'free';
   const isShortScreen = useIsShortScreen();
-  const [language, setLanguage] = useState('auto');
-  const [vocabulary, setVocabulary] = useState('');
+  const [language, setLanguage] = useState(recording.requestedLanguage);
+  const [vocabulary, setVocabulary] = useState(recording.vocabulary);
   const transcribe = useTranscribe(recordingId, replacement?.onClose);
   const kindWithoutText = status === 'done' ? 'noSpeech' : 'first';
   const kind = replacement ? 'again' : kindWithoutText;

@@ -26,8 +26,13 @@ const markdown = new Marked({
   tokenizer: { html: matchNothing, tag: matchNothing, def: matchNothing },
 });
 
+/** A line can break after an inline chip, which would leave the full stop alone on the next line. */
+function moveMarkersAfterPunctuation(text: string): string {
+  return text.replace(/ ?((?:\[\d{1,3}\])+)([.,;!?](?=\s|$)|[。、！？])/g, '$2 $1');
+}
+
 export function lexAnswer(text: string): AnswerToken[] {
-  return markdown.lexer(text) as AnswerToken[];
+  return markdown.lexer(moveMarkersAfterPunctuation(text)) as AnswerToken[];
 }
 
 export function getChildTokens(token: object): AnswerToken[] {

@@ -19,7 +19,7 @@ export function ShareRouter() {
         // `navigate` would reuse an open workspace, which can hold unsaved edits.
         return navigation.dispatch(StackActions.push('Workspace', { recordingId: target.recordingId }));
       case 'source':
-        return navigation.navigate('SourceDetail', { sourceId: target.sourceId });
+        return navigation.dispatch(StackActions.push('SourceDetail', { sourceId: target.sourceId }));
       case 'recordingList':
         return navigation.navigate('Tabs', { screen: 'Recordings' }, { pop: true });
       case 'sourceList':

@@ -59,6 +59,26 @@ test('a shared file moves to a category without the files of earlier imports', a
   expect(await screen.findByRole('button', { name: 'Borealis, 2 sources' })).toBeOnTheScreen();
 });
 
+test('moving the added sources leaves out one that is already filed', async () => {
+  await renderApp({
+    async arrange(testServices) {
+      const { sourceId } = await importSourceFile(testServices, await createContractFile());
+      await importSourceFile(
+        testServices,
+        await createExternalFile('Offer.txt', 'Delivery takes two weeks.'),
+      );
+      await testServices.services.knowledge.moveSources(
+        [sourceId],
+        await createCategory(testServices, 'Acme'),
+      );
+    },
+  });
+
+  await screen.findByText('Added 2 of 2');
+
+  expect(screen.getByRole('button', { name: 'Move the added source' })).toBeOnTheScreen();
+});
+
 test('the add sheet forgets the category of the previous source', async () => {
   const app = await renderApp({ arrange: seedClients });
   await app.pressButton('Add');

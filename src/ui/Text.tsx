@@ -51,6 +51,8 @@ export function Text({
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
+      // Breaks Korean lines between words, not between syllables.
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={maxFontScales[variant]}
       numberOfLines={scaleLineCount(numberOfLines, variant)}
       {...props}

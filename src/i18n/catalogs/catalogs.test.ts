@@ -46,9 +46,13 @@ describe.each(INTERFACE_LANGUAGES)('%s', (language) => {
   });
 
   test.each(COUNTS)('every plural resolves for the count %i without the English fallback', (count) => {
-    const unresolvedKeys = pluralKeys.filter((key) => t(key, { count, fallbackLng: false }) === key);
+    const category = new Intl.PluralRules(language).select(count);
 
-    expect(unresolvedKeys).toEqual([]);
+    const actual = pluralKeys
+      .map((key) => t(key, { count, returnDetails: true }))
+      .map(({ usedLng, exactUsedKey }) => [usedLng, exactUsedKey]);
+
+    expect(actual).toEqual(pluralKeys.map((key) => [language, `${key}_${category}`]));
   });
 
   test('the suggestion to summarize this source is a request for a whole summary', () => {

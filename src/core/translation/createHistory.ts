@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { CoreContext } from '../runtime/CoreContext';
 import { eraseDeletedContent } from '../runtime/writeAheadLog';
+import type { LanguageCode } from './languages';
 
 const PAGE_SIZE = 30;
 
@@ -21,6 +22,7 @@ export function createHistory(context: CoreContext) {
         .where(rowId, '<', cursor ?? Number.MAX_SAFE_INTEGER)
         .orderBy(rowId, 'desc')
         .limit(PAGE_SIZE + 1)
+        .$narrowType<{ from: LanguageCode; to: LanguageCode }>()
         .execute();
       const translations = rows.slice(0, PAGE_SIZE);
       return { translations, nextCursor: rows.length > PAGE_SIZE ? translations.at(-1)!.rowId : null };

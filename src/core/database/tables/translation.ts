@@ -1,5 +1,12 @@
-import type { Translation } from '../../translation/Translation';
-
 export interface TranslationTables {
-  translations: Translation;
+  translations: {
+    id: string;
+    mode: 'text' | 'voice';
+    /** A code of the translation languages, as is `to`. */
+    from: string;
+    to: string;
+    input: string;
+    output: string;
+    createdAt: number;
+  };
 }

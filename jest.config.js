@@ -60,6 +60,7 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   setupFilesAfterEnv: [
     ...sharedOptions.setupFilesAfterEnv,
     '<rootDir>/test/support/configureTestingLibrary.ts',
+    '<rootDir>/test/support/failOnConsoleOutput.ts',
   ],
   transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
 }));

@@ -9,9 +9,9 @@ test('check 5: the highlighted paragraph moves with playback', async () => {
 
   await act(() => adapters.clock.advance(6_000));
 
-  expect(screen.getByRole('button', { name: /^Current paragraph/ })).toHaveTextContent(
-    /The group that slept/,
-  );
+  expect(
+    await screen.findByRole('button', { name: /^Current paragraph.*The group that slept/ }),
+  ).toBeOnTheScreen();
 });
 
 test('check 5: tapping a paragraph seeks to its start', async () => {

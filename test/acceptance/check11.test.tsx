@@ -1,14 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { findComposer, openNewChat } from '../support/chatScreen';
 import { renderApp } from '../support/renderApp';
 
 test('check 11: the free limits return when the clock passes the expiry of a month pass', async () => {
-  const { adapters, services, openTab, pressButton } = await renderApp({
+  const app = await renderApp({
     arrange: ({ services }) => services.billing.purchasePass('month'),
   });
-  await openTab('Chat');
-  await pressButton('New chat');
-  await screen.findByLabelText('Ask your knowledge base');
+  const { adapters, services } = app;
+  await openNewChat(app);
+  await findComposer();
   expect(screen.queryByText(/left today/)).toBeNull();
 
   await act(() => adapters.clock.advance(services.billing.getEntitlement().expiresAt - adapters.clock.now()));

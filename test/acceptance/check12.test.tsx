@@ -2,11 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { BUDGET_NOTE, createNote, grantPermanentPro } from '../support/chat';
 import { openNewChat, submitQuestion } from '../support/chatScreen';
-import { renderApp } from '../support/renderApp';
+import { renderApp, type RenderedApp } from '../support/renderApp';
 
 const QUESTIONS = Array.from({ length: 20 }, (_, index) => `How large is the budget? (${index + 1})`);
 
-async function submitQuestions(app: Awaited<ReturnType<typeof renderApp>>) {
+async function submitQuestions(app: RenderedApp) {
   for (const question of QUESTIONS) {
     await submitQuestion(app, question);
     await waitFor(() => screen.getAllByText(question));

@@ -25,14 +25,13 @@ test('a wrongly encoded file names the cause', async () => {
 });
 
 test('leaving the editor with typed text asks, and saving lists the note', async () => {
-  const { user, pressButton } = await renderApp();
+  const { user, pressButton, pressSheetButton } = await renderApp();
   await pressButton('Add a source');
   await pressButton('Write a note');
   await user.paste(await screen.findByLabelText('Text'), 'Ideas for chapter three');
 
   await pressButton('Back');
-  await screen.findByText('Save your changes?');
-  await user.press(screen.getAllByRole('button', { name: 'Save' }).at(-1));
+  await pressSheetButton('Save your changes?', 'Save');
 
   expect(await screen.findByRole('button', { name: /^Ideas for chapter three/ })).toBeOnTheScreen();
 });

@@ -39,14 +39,13 @@ test('hides the app switcher picture when the lock is turned on', async () => {
 });
 
 test('shows the empty library after "Erase everything"', async () => {
-  const { pressButton } = await renderApp({
+  const { pressButton, pressSheetButton } = await renderApp({
     hasModels: false,
     arrange: ({ services }) => services.knowledge.createNote({ title: 'Budget', body: '40,000 euros.' }),
   });
   await pressButton('Settings');
   await pressButton('Erase everything');
-
-  await pressButton('Erase everything');
+  await pressSheetButton('Erase everything?', 'Erase everything');
 
   expect(await screen.findByText('Add your first source.')).toBeOnTheScreen();
 });

@@ -1,9 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { App } from '../../src/app/App';
 import { CONTENT_DATABASE_PATH } from '../../src/core/runtime/storagePaths';
 import { createTestAdapters } from '../support/createTestServices';
-import { renderApp } from '../support/renderApp';
+import { mountApp, renderApp } from '../support/renderApp';
 
 test('opens on the Knowledge tab after the first launch', async () => {
   await renderApp();
@@ -17,7 +16,7 @@ test('asks for an update when a newer version wrote the library', async () => {
   await connection.execute('PRAGMA user_version = 999', []);
   await connection.close();
 
-  await render(<App adapters={adapters} />);
+  await mountApp(adapters);
 
   expect(await screen.findByRole('heading', { name: 'Update the app' })).toBeOnTheScreen();
   expect(adapters.errorReporter.takeErrors()).toHaveLength(1);

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { renderApp } from './renderApp';
-
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+import type { RenderedApp } from './renderApp';
 
 export function findComposer() {
   return screen.findByLabelText('Ask your knowledge base');

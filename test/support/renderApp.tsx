@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import type { NodeAdapters } from '../../dev/node/createNodeAdapters';
 import { App } from '../../src/app/App';
@@ -19,6 +19,25 @@ interface RenderAppOptions {
   arrange?: (testServices: TestServices) => Promise<unknown>;
 }
 
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
+/**
+ * Renders the app without waiting for its session. SQLite and the background tasks update the screens between a
+ * test's steps, outside any `act` scope, so React schedules those updates itself, as it does on a phone.
+ */
+export async function mountApp(adapters: NodeAdapters): Promise<Session[]> {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  const sessions: Session[] = [];
+  const { unmount } = await render(
+    <App adapters={adapters} onSessionOpen={(session) => sessions.push(session)} />,
+  );
+  registerCleanup(async () => {
+    await unmount();
+    await sessions.at(-1)?.close();
+  });
+  return sessions;
+}
+
 /** Launches the whole app on the Node adapters. */
 export async function renderApp({
   adapters = createTestAdapters(),
@@ -31,14 +50,7 @@ export async function renderApp({
   await earlierSession.close();
   if (!isFirstLaunch) adapters.keyValueStore.set('isWelcomeComplete', 'true');
 
-  const sessions: Session[] = [];
-  const { unmount } = await render(
-    <App adapters={adapters} onSessionOpen={(session) => sessions.push(session)} />,
-  );
-  registerCleanup(async () => {
-    await unmount();
-    await sessions.at(-1)?.close();
-  });
+  const sessions = await mountApp(adapters);
   const session = await waitFor(() => {
     const [firstSession] = sessions;
     if (!firstSession) throw new Error('The session has not opened');
@@ -51,6 +63,12 @@ export async function renderApp({
     user,
     waitUntilIdle: () => act(session.context.tasks.waitUntilIdle),
     openTab: async (name: string) => user.press(await screen.findByRole('tab', { name })),
-    pressButton: async (name: string | RegExp) => user.press(await screen.findByRole('button', { name })),
+    pressButton: async (name: string | RegExp) =>
+      user.press(await screen.findByRole('button', { name, disabled: false })),
+    /** For a button whose name also occurs on the screen under the sheet. */
+    async pressSheetButton(sheetTitle: string, name: string) {
+      const sheet = await screen.findByLabelText(sheetTitle);
+      await user.press(within(sheet).getByRole('button', { name }));
+    },
   };
 }

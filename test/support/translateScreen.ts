@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import type { renderApp } from './renderApp';
+import type { RenderedApp } from './renderApp';
 
 export function findTextInput() {
   return screen.findByLabelText('Text to translate');
 }
 
-export async function submitText(app: Awaited<ReturnType<typeof renderApp>>, text: string): Promise<void> {
+export async function submitText(app: RenderedApp, text: string): Promise<void> {
   await app.openTab('Translate');
   await app.user.paste(await findTextInput(), text);
   await app.pressButton('Translate');

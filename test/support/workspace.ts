@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { seedTranscribedRecording } from './recordings';
-import { renderApp } from './renderApp';
+import { renderApp, type RenderedApp } from './renderApp';
 
 const LECTURE_PARAGRAPHS = [
   'Both groups learned the same forty word pairs in the evening.',
   'The group that slept recalled a fifth more. Sleep is not a pause in learning, it is the second half of it.',
   'During slow-wave sleep the hippo campus replays the day.',
 ];
-
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
 export async function openLecture({ openTab, pressButton }: RenderedApp): Promise<void> {
   await openTab('Recordings');

@@ -1,13 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { askQuestion, BUDGET_NOTE, BUDGET_QUESTION, createNote } from '../support/chat';
+import { askQuestion, BUDGET_NOTE, BUDGET_QUESTION } from '../support/chat';
 import { consumeQuota } from '../support/quota';
 import { findComposer, openNewChat, submitQuestion } from '../support/chatScreen';
 import { renderApp } from '../support/renderApp';
+import { seedNote } from '../support/sources';
 
 async function renderNewChat(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({
-    arrange: (testServices) => createNote(testServices, BUDGET_NOTE),
+    arrange: (testServices) => seedNote(testServices, BUDGET_NOTE),
     ...options,
   });
   await openNewChat(app);
@@ -98,7 +99,7 @@ test('renders nothing but the streaming answer again when words arrive', async (
 test('shows a citation of a deleted source as deleted', async () => {
   const app = await renderApp({
     async arrange(testServices) {
-      const sourceId = await createNote(testServices, BUDGET_NOTE);
+      const sourceId = await seedNote(testServices, BUDGET_NOTE);
       await askQuestion(testServices, BUDGET_QUESTION);
       await testServices.services.knowledge.deleteSources([sourceId]);
     },

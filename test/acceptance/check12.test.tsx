@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { BUDGET_NOTE, createNote, grantPermanentPro } from '../support/chat';
+import { BUDGET_NOTE, grantPermanentPro } from '../support/chat';
 import { openNewChat, submitQuestion } from '../support/chatScreen';
 import { renderApp, type RenderedApp } from '../support/renderApp';
+import { seedNote } from '../support/sources';
 
 const QUESTIONS = Array.from({ length: 20 }, (_, index) => `How large is the budget? (${index + 1})`);
 
@@ -17,7 +18,7 @@ async function submitQuestions(app: RenderedApp) {
 test('check 12: a permanent Pro user asks 20 questions and none is blocked', async () => {
   const app = await renderApp({
     async arrange(testServices) {
-      await createNote(testServices, BUDGET_NOTE);
+      await seedNote(testServices, BUDGET_NOTE);
       await grantPermanentPro(testServices);
     },
   });

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { BUDGET_NOTE, BUDGET_QUESTION, createCategory, createNote, listPrompts } from '../support/chat';
+import { BUDGET_NOTE, BUDGET_QUESTION, createCategory, listPrompts } from '../support/chat';
 import { findComposer, openNewChat, submitQuestion } from '../support/chatScreen';
 import type { TestServices } from '../support/createTestServices';
 import { renderApp } from '../support/renderApp';
-import { importSourceFile } from '../support/sources';
+import { importSourceFile, seedNote } from '../support/sources';
 import { createExternalFile } from '../support/temporaryFiles';
 
 const createContractFile = () => createExternalFile('Contract.txt', Buffer.from('Payment is due in June.'));
@@ -13,12 +13,12 @@ const createContractFile = () => createExternalFile('Contract.txt', Buffer.from(
 async function seedClients(testServices: TestServices): Promise<void> {
   const acmeId = await createCategory(testServices, 'Acme');
   const borealisId = await createCategory(testServices, 'Borealis');
-  await createNote(testServices, {
+  await seedNote(testServices, {
     title: 'Plan',
     body: 'The budget is 90,000 dollars.',
     categoryId: acmeId,
   });
-  await createNote(testServices, { ...BUDGET_NOTE, categoryId: borealisId });
+  await seedNote(testServices, { ...BUDGET_NOTE, categoryId: borealisId });
   await importSourceFile(testServices, await createContractFile(), acmeId);
 }
 

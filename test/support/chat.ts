@@ -3,6 +3,7 @@ import type { Turn } from '../../src/core/chat/Turn';
 import type { SearchScope } from '../../src/core/search/SearchScope';
 import { createTestServices, type TestServices } from './createTestServices';
 import { waitUntil } from './models';
+import { seedNote } from './sources';
 
 export const BUDGET_NOTE = {
   title: 'Budget',
@@ -10,19 +11,9 @@ export const BUDGET_NOTE = {
 };
 export const BUDGET_QUESTION = 'How large is the budget?';
 
-interface Note {
-  title: string;
-  body: string;
-  categoryId?: string;
-}
-
 interface Target {
   threadId?: string;
   scope?: SearchScope;
-}
-
-export async function createNote({ services }: TestServices, note: Note): Promise<string> {
-  return getOutcomeValue(await services.knowledge.createNote(note)).sourceId;
 }
 
 export async function createCategory({ services }: TestServices, name: string): Promise<string> {
@@ -32,7 +23,7 @@ export async function createCategory({ services }: TestServices, name: string): 
 /** Starts the services with the models and `BUDGET_NOTE`. */
 export async function createChatServices() {
   const testServices = await createTestServices();
-  return { ...testServices, sourceId: await createNote(testServices, BUDGET_NOTE) };
+  return { ...testServices, sourceId: await seedNote(testServices, BUDGET_NOTE) };
 }
 
 export async function askQuestion(

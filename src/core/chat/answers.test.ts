@@ -4,13 +4,13 @@ import {
   BUDGET_QUESTION,
   createCategory,
   createChatServices,
-  createNote,
   getNewestTurn,
   getQuestionCount,
   listPrompts,
 } from '../../../test/support/chat';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { seedTranscribedRecording } from '../../../test/support/recordings';
+import { seedNote } from '../../../test/support/sources';
 import { createExternalFile } from '../../../test/support/temporaryFiles';
 import { PDFDocument } from 'pdf-lib';
 
@@ -164,7 +164,7 @@ test('locates a citation after an edit has moved its sentence', async () => {
 test("saves an answer as a note in the category of the thread's source", async () => {
   const testServices = await createTestServices();
   const categoryId = await createCategory(testServices, 'Client A');
-  const sourceId = await createNote(testServices, { ...BUDGET_NOTE, categoryId });
+  const sourceId = await seedNote(testServices, { ...BUDGET_NOTE, categoryId });
   const { threadId, answer } = await askQuestion(testServices, BUDGET_QUESTION, {
     scope: { kind: 'source', sourceId },
   });

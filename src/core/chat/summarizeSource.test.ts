@@ -1,16 +1,11 @@
-import {
-  askQuestion,
-  createChatServices,
-  createNote,
-  getQuestionCount,
-  listPrompts,
-} from '../../../test/support/chat';
+import { askQuestion, createChatServices, getQuestionCount, listPrompts } from '../../../test/support/chat';
+import { seedNote } from '../../../test/support/sources';
 
 const FACTS = Array.from({ length: 500 }, (_, index) => `Experiment ${index} tested the recall of students.`);
 
 async function createLongSource(body = FACTS.join(' ')) {
   const testServices = await createChatServices();
-  const sourceId = await createNote(testServices, { title: 'Lecture 7: Memory', body });
+  const sourceId = await seedNote(testServices, { title: 'Lecture 7: Memory', body });
   return { ...testServices, sourceId, scope: { kind: 'source', sourceId } as const };
 }
 

@@ -12,6 +12,11 @@ body:has(.system-bars) :is(input, textarea) {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+body:has(.system-bars) textarea {
+  field-sizing: content;
+}
+
 .system-bars {
   position: fixed;
   inset: 0;

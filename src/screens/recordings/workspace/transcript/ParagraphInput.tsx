@@ -22,7 +22,6 @@ export const ParagraphInput = memo(function ParagraphInput(props: ParagraphInput
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
   const time = formatTimestamp(paragraph.startMs);
 
   return (
@@ -55,8 +54,7 @@ export const ParagraphInput = memo(function ParagraphInput(props: ParagraphInput
           setIsFocused(true);
         }}
         onBlur={() => setIsFocused(false)}
-        onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
-        style={[styles.input, { minHeight: contentHeight }]}
+        style={styles.input}
       />
     </View>
   );

@@ -7,6 +7,7 @@ import { throwIfAborted } from '../runtime/abort';
 import { fail, succeed, type Outcome } from '../runtime/outcome';
 import { CONTENT_DATABASE_PATH } from '../runtime/storagePaths';
 import { hasStorageFor, isStorageFullError } from '../runtime/storageReserve';
+import { waitForNextTurn } from '../runtime/yielder';
 import {
   BACKUP_FORMAT_VERSION,
   MANIFEST_NAME,
@@ -27,12 +28,15 @@ async function readManifest(
   fileStore: FileStore,
   path: string,
 ): Promise<Outcome<BackupManifest, RestoreFailureCode>> {
+  // Parsing and validating are each one step that grows with the count of files.
+  await waitForNextTurn();
   const sizeBytes = await fileStore.getSizeBytes(path);
   const content = versionSchema(
     sizeBytes && utf8toStringLoose(await fileStore.readBytes(path, 0, sizeBytes)),
   );
   if (content instanceof type.errors) return fail('backup_unrecognized');
   if (content.formatVersion > BACKUP_FORMAT_VERSION) return fail('backup_newer');
+  await waitForNextTurn();
   return manifestSchema.allows(content) ? succeed(content) : fail('backup_damaged');
 }
 

@@ -162,3 +162,9 @@
     }
   }
 }
+
+/* Loading the samples moves the clock and ends with a relaunch, so the phone cannot be used meanwhile. */
+.preview-page:has(button.primary:disabled) iframe {
+  opacity: 0.5;
+  pointer-events: none;
+}

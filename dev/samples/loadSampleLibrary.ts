@@ -59,9 +59,11 @@ export async function loadSampleLibrary(session: Session, controls: Controls): P
     }
     for (const { fileId, category, ageDays, topics } of SAMPLE_DOCUMENTS) {
       setAgeDays(ageDays);
-      const [sourceId] = await knowledge.importFiles([await fetchSampleFile(fileId)], categoryIds[category]);
+      const [importId] = await knowledge.importFiles([await fetchSampleFile(fileId)], categoryIds[category]);
       await session.context.tasks.waitUntilIdle();
-      await knowledge.setTopics(sourceId!, [...topics]);
+      // A sample that the user has already imported is a duplicate, and creates no source.
+      const source = await knowledge.getSource(importId!);
+      if (source) await knowledge.setTopics(source.id, [...topics]);
     }
   } finally {
     setAgeDays(0);

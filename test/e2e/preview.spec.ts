@@ -53,3 +53,31 @@ test('the file of an unfinished recording is decodable', async ({ app }) => {
 
   expect(sampleCount).toBeGreaterThanOrEqual(16_000);
 });
+
+test('a database above the write-through size is saved after a delay', async ({ app }) => {
+  await app.open();
+  await app.evaluate(({ services }) =>
+    services.knowledge.saveDraft({ newKind: 'note' }, { title: 'Long', body: 'a'.repeat(3_000_000) }),
+  );
+  await expect
+    .poll(() => app.evaluate(({ adapters }) => adapters.fileStore.getSizeBytes('library/content.db')))
+    .toBeGreaterThan(3_000_000);
+
+  await app.relaunch();
+
+  const title = await app.evaluate(
+    async ({ services }) => (await services.knowledge.getDraft({ newKind: 'note' }))?.title,
+  );
+  expect(title).toBe('Long');
+});
+
+test('the sample library loads after one of its files was imported', async ({ app, page }) => {
+  await app.open();
+  await app.evaluate(async ({ services, fetchSampleFile }) =>
+    services.knowledge.importFiles([await fetchSampleFile('paper')]),
+  );
+
+  await app.evaluate((preview) => preview.loadSampleLibrary());
+
+  await expect(page.getByText('Lecture 7: Memory and sleep')).toBeVisible();
+});

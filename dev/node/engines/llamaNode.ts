@@ -1,9 +1,21 @@
+import { createRequire } from 'node:module';
 import { setImmediate } from 'node:timers/promises';
 
-import { loadModel, type LlamaCompletionOptions, type LlamaModelOptions } from '@fugood/llama.node';
+import type { LlamaCompletionOptions, LlamaContext, LlamaModelOptions } from '@fugood/llama.node/lib/binding';
+import type { LlamaParallelAPI } from '@fugood/llama.node/lib/parallel';
 import type { NativeCompletionResult, NativeTokenizeResult } from 'llama.rn';
 
 import type { InitLlama } from '../../../src/adapters/engines/llamaContext';
+
+type NodeContext = Pick<
+  LlamaContext,
+  'completion' | 'stopCompletion' | 'tokenize' | 'initMultimodal' | 'release'
+> & { parallel: LlamaParallelAPI };
+
+// The types of llama.node's entry point are TypeScript source that fails this project's compiler options.
+const { loadModel } = createRequire(__filename)('@fugood/llama.node') as {
+  loadModel(options: LlamaModelOptions): Promise<NodeContext>;
+};
 
 /** llama.node turns these samplers on by default, which makes even temperature 0 random. llama.rn does not. */
 const PHONE_SAMPLING_DEFAULTS = { xtc_probability: 0, dry_multiplier: 0 };

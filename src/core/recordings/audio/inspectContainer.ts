@@ -1,8 +1,9 @@
-import { ADTS, EncodedPacketSink, type Input, type InputAudioTrack } from 'mediabunny';
+import { ADTS, EncodedPacketSink, MP3, type Input, type InputAudioTrack } from 'mediabunny';
 
 import type { FileStore } from '../../../ports/FileStore';
 import { throwIfAborted } from '../../runtime/abort';
 import { createYielder } from '../../runtime/yielder';
+import { MAX_RECORDING_DURATION_MS } from '../limits';
 import { CONTAINER_EXTENSIONS, withMediaInput } from './mediaInput';
 
 const SCAN_STEP_SECONDS = 2;
@@ -28,7 +29,7 @@ async function readContainerInfo(input: Input): Promise<ContainerInfo> {
   };
 }
 
-/** ADTS states no duration. `computeDuration` would parse all its frames and yield only between reads. */
+/** `computeDuration` would parse all frames and yield only between reads. */
 async function scanDurationSeconds(track: InputAudioTrack): Promise<number> {
   const sink = new EncodedPacketSink(track);
   const yieldToEventLoop = createYielder();
@@ -43,10 +44,12 @@ async function scanDurationSeconds(track: InputAudioTrack): Promise<number> {
 async function readDurationMs(input: Input): Promise<number | null> {
   const [track] = await input.getAudioTracks();
   if (!track) return null;
-  const seconds =
-    (await input.getFormat()) === ADTS
-      ? await scanDurationSeconds(track)
-      : ((await track.getDurationFromMetadata()) ?? (await track.computeDuration()));
+  const format = await input.getFormat();
+  if (format === ADTS) return Math.round((await scanDurationSeconds(track)) * 1000);
+  const statedSeconds = (await track.getDurationFromMetadata()) ?? (await track.computeDuration());
+  // Without a Xing header, an MP3's duration is extrapolated from its first frame and can be 20 times too long.
+  const needsScan = format === MP3 && statedSeconds * 1000 > MAX_RECORDING_DURATION_MS;
+  const seconds = needsScan ? await scanDurationSeconds(track) : statedSeconds;
   return Math.round(seconds * 1000);
 }
 

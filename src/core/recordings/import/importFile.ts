@@ -92,7 +92,7 @@ async function registerCopy(
   const durationMs = validation.value;
 
   // 16 kHz WAV takes 256 kbit/s, which also bounds an ordinary AAC track.
-  const needsConversion = listSeekableFormats(container, origin === 'imported_video').length > 0;
+  const needsConversion = listSeekableFormats(container, { origin, filePath }).length > 0;
   const wavSizeBytes = (durationMs / 1000) * WAV_BYTES_PER_SECOND;
   const convertedSizeBytes = container?.isAac ? Math.min(wavSizeBytes, file.sizeBytes) : wavSizeBytes;
   if (needsConversion && !(await hasStorageFor(adapters.fileStore, convertedSizeBytes)))

@@ -10,6 +10,8 @@ import { deleteUnreferencedFile, getAudioFilePath, markFileUnreferenced } from '
 import type { Recording } from '../recordingStore';
 
 const DURATION_TOLERANCE_MS = 500;
+/** Video containers that only the system's decoder reads. */
+const SYSTEM_VIDEO_PATH = /\.(avi|ts)$/;
 
 type SeekableFormat = 'm4a' | 'wav';
 
@@ -23,10 +25,10 @@ export interface PreparedFile extends AudioAnalysis {
 /** Lists the formats to try, best first. An empty list means that the file stays as it is. */
 export function listSeekableFormats(
   container: ContainerInfo | null,
-  isImportedAsVideo: boolean,
+  { origin, filePath }: Pick<Recording, 'origin' | 'filePath'>,
 ): SeekableFormat[] {
   if (container?.isAdts) return ['m4a'];
-  const isVideo = container?.hasVideo ?? isImportedAsVideo;
+  const isVideo = container?.hasVideo ?? (origin === 'imported_video' || SYSTEM_VIDEO_PATH.test(filePath));
   if (!isVideo) return [];
   return container?.isAac ? ['m4a', 'wav'] : ['wav'];
 }
@@ -79,7 +81,7 @@ export async function createSeekableFile(
   const path = recording.filePath;
   const original = { ...(await analyzeAudio(audioDecoder, path, signal)), path };
   const container = await inspectContainer(fileStore, path, signal);
-  for (const format of listSeekableFormats(container, recording.origin === 'imported_video')) {
+  for (const format of listSeekableFormats(container, recording)) {
     const replacement = await convertFile(context, original, format, signal);
     if (replacement) return replacement;
   }

@@ -1,5 +1,6 @@
 import { AudioDecodeError } from '../../../ports/AudioDecoder';
 import type { ContentDatabase } from '../../database/ContentDatabase';
+import { exceedsTranscriptionLimit } from '../../billing/limits';
 import type { CoreContext } from '../../runtime/CoreContext';
 import { throwIfAborted } from '../../runtime/abort';
 import { deleteUnreferencedFile, markFileReferenced, markFileUnreferenced } from '../audioFiles';
@@ -23,6 +24,15 @@ function commitPreparedFile(
       .insertInto('recordingWaveforms')
       .values({ recordingId: recording.id, peaks: file.peaks })
       .execute();
+    if (!exceedsTranscriptionLimit('free', file.durationMs)) {
+      // A transcription that was refused on the container's estimate fits after all.
+      await transaction
+        .updateTable('recordings')
+        .set({ transcriptStatus: 'none' })
+        .where('id', '=', recording.id)
+        .where('transcriptStatus', '=', 'too_long')
+        .execute();
+    }
     if (file.path === recording.filePath) return null;
     await markFileReferenced(transaction, file.path);
     await markFileUnreferenced(transaction, recording.filePath);

@@ -6,6 +6,8 @@ import type { Paragraph } from '../../../../core/recordings/paragraphStore';
 
 /** Keeps the last line of the preceding paragraph in view. */
 const CONTEXT_HEIGHT = 40;
+/** With the default delay of 250 ms, a paragraph that leaves the view sooner is never reported. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 export interface MatchLocation {
   paragraphIndex: number;
@@ -48,6 +50,8 @@ export function useFollowPlayback({ currentIndex, match, isEditing }: FollowInpu
 
   const scrollToIndex = useEffectEvent(
     async (params: { index: number; viewOffset?: number; viewPosition?: number }) => {
+      // A pending scroll masks the user's own, so none starts when the list is already at its target.
+      if (params.index === 0 && !match && listRef.current?.getAbsoluteLastScrollOffset() === 0) return;
       pendingScrollCountRef.current += 1;
       await listRef.current?.scrollToIndex({ ...params, animated: !isMotionReduced });
       pendingScrollCountRef.current -= 1;
@@ -82,6 +86,7 @@ export function useFollowPlayback({ currentIndex, match, isEditing }: FollowInpu
       ref: listRef,
       onLoad: () => setIsLoaded(true),
       onScrollBeginDrag: suspend,
+      viewabilityConfig: VIEWABILITY_CONFIG,
       onViewableItemsChanged: handleViewabilityChange,
     },
   };

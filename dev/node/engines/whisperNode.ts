@@ -28,6 +28,10 @@ export const IS_WHISPER_NODE_AVAILABLE = process.platform === 'linux' && process
 const MS_PER_CENTISECOND = 10;
 const ABORTED_RESULT: TranscribeResult = { result: '', language: '', segments: [], isAborted: true };
 
+// whisper.node 1.1.3 gives no signal when a stopped job's thread ends, and freeing its context before then aborts
+// the process. These contexts are therefore never released or collected.
+const stoppedContexts = new Set<object>();
+
 function loadNativeModule(): NativeWhisperModule {
   const nativeModule = createRequire(__filename)('@fugood/node-whisper-linux-x64') as NativeWhisperModule;
   nativeModule.WhisperContext.toggleNativeLog(false);
@@ -47,7 +51,7 @@ function convertToCentiseconds(result: TranscribeResult): TranscribeResult {
 export const initWhisper: InitWhisper = async ({ filePath }) => {
   const context = new (loadNativeModule().WhisperContext)({ filePath, useGpu: false });
   return {
-    release: () => context.release(),
+    release: async () => (stoppedContexts.has(context) ? undefined : context.release()),
     transcribeData(pcm, options) {
       const job = context.transcribeData(pcm as ArrayBuffer, { language: 'en', maxThreads: 2, ...options });
       // whisper.node's promise never settles after stop().
@@ -58,6 +62,7 @@ export const initWhisper: InitWhisper = async ({ filePath }) => {
       return {
         promise: Promise.race([job.promise.then(convertToCentiseconds), aborted]),
         async stop() {
+          stoppedContexts.add(context);
           await job.stop();
           resolveAborted();
         },

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useStore } from 'jotai';
+import { useAtomValue } from 'jotai';
 import { useMemo, useState } from 'react';
 
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
@@ -39,7 +39,7 @@ function useNavigationTheme() {
 export function RootNavigator() {
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
-  const isWelcomeComplete = useStore().get(usePreferences().isWelcomeCompleteAtom);
+  const isWelcomeComplete = useAtomValue(usePreferences().isWelcomeCompleteAtom);
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onReady={() => setIsReady(true)}>
@@ -73,7 +73,7 @@ export function RootNavigator() {
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       </Stack.Navigator>
-      {isReady && <ShareRouter />}
+      {isReady && isWelcomeComplete && <ShareRouter />}
     </NavigationContainer>
   );
 }

@@ -75,3 +75,13 @@ test('a workspace shows the text that a later workspace of its recording saved',
 
   expect(await screen.findByText('Second version.')).toBeOnTheScreen();
 });
+
+test('audio shared before the first launch opens after the welcome', async () => {
+  const { adapters, pressButton, waitUntilIdle } = await renderApp({ isFirstLaunch: true });
+  adapters.shareReceiver.share([{ kind: 'file', file: await createWavFile({ name: 'Voice message.wav' }) }]);
+  await waitUntilIdle();
+
+  await pressButton('Later');
+
+  expect(await screen.findByRole('heading', { name: 'Voice message' })).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { pressButton } from '../e2e/support/buttons';
 import { expect, test } from './support/fixtures';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();

@@ -97,10 +97,10 @@ const styles = StyleSheet.create({
   button: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.sm,
     minHeight: 96,
     padding: spacing.sm,
+    paddingTop: spacing.xl,
     borderRadius: radii.card + spacing.xs,
   },
   held: { transform: [{ scale: 0.96 }] },

@@ -14,14 +14,15 @@ export function LanguageRow({
 }) {
   const { t, i18n } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const collator = new Intl.Collator(i18n.language);
   const languageOptions = SPEECH_LANGUAGES.map(({ code, nativeName }) => {
     const translatedName = t(`languageNames.${code}`);
     return {
       value: code,
-      label: nativeName,
-      description: translatedName === nativeName ? undefined : translatedName,
+      label: translatedName,
+      description: translatedName === nativeName ? undefined : nativeName,
     };
-  });
+  }).sort((first, second) => collator.compare(first.label, second.label));
   const isInterfaceLanguage = ({ value }: { value: string }) => value.split('-')[0] === i18n.resolvedLanguage;
   const options = [
     {

@@ -1,7 +1,6 @@
 import { pressButton } from '../e2e/support/buttons';
 import { expect, test } from './support/fixtures';
 
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** `query` is the service and the method that the screen waits for. `reach` stops one step before `open`. */

@@ -2,7 +2,7 @@ import { ADTS, EncodedPacketSink, MP3, type Input, type InputAudioTrack } from '
 
 import type { FileStore } from '../../../ports/FileStore';
 import { throwIfAborted } from '../../runtime/abort';
-import { createYielder } from '../../runtime/yielder';
+import { createYielder, waitForNextTurn } from '../../runtime/yielder';
 import { MAX_RECORDING_DURATION_MS } from '../limits';
 import { CONTAINER_EXTENSIONS, withMediaInput } from './mediaInput';
 
@@ -19,6 +19,8 @@ export interface ContainerInfo {
 
 async function readContainerInfo(input: Input): Promise<ContainerInfo> {
   const format = await input.getFormat();
+  // Trying every format takes a time slice of its own.
+  await waitForNextTurn();
   const [audioTrack] = await input.getAudioTracks();
   return {
     extension: CONTAINER_EXTENSIONS.get(format)!,

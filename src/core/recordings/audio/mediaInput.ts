@@ -17,7 +17,7 @@ import {
 
 import type { FileStore } from '../../../ports/FileStore';
 import { throwIfAborted } from '../../runtime/abort';
-import { createYielder } from '../../runtime/yielder';
+import { waitForNextTurn } from '../../runtime/yielder';
 
 /** The containers that are recognized by content, with the extension that the system's decoders expect. */
 export const CONTAINER_EXTENSIONS = new Map<InputFormat, string>([
@@ -44,11 +44,10 @@ export async function withMediaInput<Result>(
   signal: AbortSignal,
   operation: (input: Input) => Promise<Result>,
 ): Promise<Result> {
-  const yieldToEventLoop = createYielder();
   const source = new CustomSource({
     getSize: async () => (await fileStore.getSizeBytes(path)) ?? 0,
     async read(startOffset, endOffset) {
-      await yieldToEventLoop();
+      await waitForNextTurn();
       throwIfAborted(signal);
       return fileStore.readBytes(path, startOffset, endOffset - startOffset);
     },

@@ -22,7 +22,8 @@ import type { ArchiveJob } from './writeBackup';
 type RestoreFailureCode =
   'backup_unrecognized' | 'backup_damaged' | 'backup_newer' | 'import_unreadable' | 'insufficient_storage';
 
-const versionSchema = type('string.json.parse').to({ formatVersion: 'number' });
+const parseJson = type('string.json.parse');
+const versionSchema = type({ formatVersion: 'number' });
 
 async function readManifest(
   fileStore: FileStore,
@@ -31,10 +32,10 @@ async function readManifest(
   // Parsing and validating are each one step that grows with the count of files.
   await waitForNextTurn();
   const sizeBytes = await fileStore.getSizeBytes(path);
-  const content = versionSchema(
+  const content: unknown = parseJson(
     sizeBytes && utf8toStringLoose(await fileStore.readBytes(path, 0, sizeBytes)),
   );
-  if (content instanceof type.errors) return fail('backup_unrecognized');
+  if (!versionSchema.allows(content)) return fail('backup_unrecognized');
   if (content.formatVersion > BACKUP_FORMAT_VERSION) return fail('backup_newer');
   await waitForNextTurn();
   return manifestSchema.allows(content) ? succeed(content) : fail('backup_damaged');

@@ -14,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { spacing, typography } from '../../ui/tokens';
 import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
+import { useIsShortScreen } from '../../ui/useIsShortScreen';
 
 const DURATIONS = ['month', 'year'] as const;
 
@@ -31,6 +32,7 @@ export function PassPicker({ offers, expiresAt, selectedDuration, onSelect }: Pa
   const { clock } = useAdapters();
   const { formatDate } = useFormatters();
   const isNarrowScreen = useIsNarrowScreen();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View role="radiogroup" style={[styles.passes, !isNarrowScreen && styles.row]}>
@@ -65,7 +67,7 @@ export function PassPicker({ offers, expiresAt, selectedDuration, onSelect }: Pa
             ) : (
               <Skeleton width={76} height={typography.title.lineHeight} />
             )}
-            <Text variant="secondary" color="secondaryText">
+            <Text variant={isShortScreen ? 'caption' : 'secondary'} color="secondaryText">
               {t('paywall.until', { date: formatDate(extendExpiry(expiresAt, duration, clock.now())) })}
             </Text>
           </Card>

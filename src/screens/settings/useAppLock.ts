@@ -2,7 +2,6 @@ import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { LifecycleState } from '../../ports/AppLifecycle';
 import { usePreferences } from '../../state/preferences';
 import { useAdapters } from '../../state/services';
 import { useAction } from '../../state/useAction';
@@ -19,21 +18,26 @@ export function useAppLock() {
   // A phone without a screen lock opens the app: removing that lock already took the passcode.
   const unlock = useAction(async () => setIsLocked((await authenticate()) === 'cancelled'));
 
-  const handleLifecycleState = useEffectEvent((state: LifecycleState) => {
-    // The prompt itself makes the app inactive on iOS, and can send it to the background on Android.
-    if (state === 'background' && isEnabled && !unlock.isPending) {
-      Keyboard.dismiss();
-      setIsLocked(true);
-      isPromptDue.current = true;
-    } else if (state === 'active' && isPromptDue.current) {
-      isPromptDue.current = false;
-      unlock.run();
-    }
+  const lockIfEnabled = useEffectEvent(() => {
+    // The prompt itself can send the app to the background on Android.
+    if (!isEnabled || unlock.isPending) return;
+    Keyboard.dismiss();
+    setIsLocked(true);
+    isPromptDue.current = true;
+  });
+
+  const promptIfDue = useEffectEvent(() => {
+    if (!isPromptDue.current) return;
+    isPromptDue.current = false;
+    unlock.run();
   });
 
   useEffect(() => {
-    handleLifecycleState(appLifecycle.getState());
-    return appLifecycle.subscribe((state) => handleLifecycleState(state));
+    if (appLifecycle.getState() === 'active') promptIfDue();
+    return appLifecycle.subscribe((state) => {
+      if (state === 'background') lockIfEnabled();
+      if (state === 'active') promptIfDue();
+    });
   }, [appLifecycle]);
 
   useEffect(() => {

@@ -26,8 +26,6 @@ export const baseConfig = defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
-  // Input events can race a screen's first layout on a loaded machine. The report lists a retried test as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: PREVIEW_ORIGIN,

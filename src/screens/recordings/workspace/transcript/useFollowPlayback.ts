@@ -30,6 +30,7 @@ interface ViewabilityChange {
 export function useFollowPlayback({ currentIndex, match, isEditing }: FollowInputs) {
   const listRef = useRef<FlashListRef<Paragraph>>(null);
   const pendingScrollCountRef = useRef(0);
+  const isFirstLayoutRef = useRef(true);
   const isMotionReduced = useReducedMotion();
   const [isLoaded, setIsLoaded] = useState(false);
   const [isSuspended, setIsSuspended] = useState(false);
@@ -50,8 +51,6 @@ export function useFollowPlayback({ currentIndex, match, isEditing }: FollowInpu
 
   const scrollToIndex = useEffectEvent(
     async (params: { index: number; viewOffset?: number; viewPosition?: number }) => {
-      // A pending scroll masks the user's own, so none starts when the list is already at its target.
-      if (params.index === 0 && !match && listRef.current?.getAbsoluteLastScrollOffset() === 0) return;
       pendingScrollCountRef.current += 1;
       await listRef.current?.scrollToIndex({ ...params, animated: !isMotionReduced });
       pendingScrollCountRef.current -= 1;
@@ -60,7 +59,11 @@ export function useFollowPlayback({ currentIndex, match, isEditing }: FollowInpu
 
   // `isEditing` changes the height of every row.
   useEffect(() => {
-    if (!isLoaded || targetIndex === undefined) return;
+    if (!isLoaded) return;
+    // The list opens at its first paragraph. Scrolling there would undo a scroll that the user has already begun.
+    const isInitialPosition = isFirstLayoutRef.current && targetIndex === 0 && matchFraction === undefined;
+    isFirstLayoutRef.current = false;
+    if (targetIndex === undefined || isInitialPosition) return;
     // `viewPosition` keeps a match in view in a paragraph that is taller than the list.
     const placement =
       matchFraction === undefined ? { viewOffset: -CONTEXT_HEIGHT } : { viewPosition: matchFraction };
